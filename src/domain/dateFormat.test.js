@@ -1,0 +1,21 @@
+import { formatDate, formatDateRange, formatDuration } from './dateFormat.js';
+
+it('shows the stored date in every device zone', () => {
+  expect(formatDate('2027-05-03', 'full')).toBe('Mon 3 May 2027');
+});
+
+it.each([
+  ['2027-05-03', '2027-05-03', '3 May'],
+  ['2027-05-03', '2027-05-05', '3–5 May'],
+  ['2027-04-30', '2027-05-02', '30 Apr – 2 May'],
+])('formats %s to %s as %s', (startDate, endDate, expected) => {
+  expect(formatDateRange({ startDate, endDate })).toBe(expected);
+});
+
+it.each([
+  [35, '35 min'],
+  [60, '1 h'],
+  [1470, '24 h 30 min'],
+])('formats %i minutes as %s', (minuteCount, expected) => {
+  expect(formatDuration(minuteCount)).toBe(expected);
+});
