@@ -1,0 +1,29 @@
+import compression from 'compression';
+import express from 'express';
+import helmet from 'helmet';
+import { handleErrors, rejectUnknownRoute } from './middleware/handleErrors.js';
+import { logRequests } from './middleware/logRequests.js';
+import { createRouter } from './routes/createRouter.js';
+import { routes } from './routes/index.js';
+
+function disableCaching(request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+/** @param {import('./context.js').Context} context */
+export function createApp(context) {
+  const app = express();
+  app.set('trust proxy', context.config.trustProxyHops);
+  app.disable('etag');
+  app.disable('x-powered-by');
+  app.use(logRequests(context.logger));
+  // Helmet's other headers govern HTML documents and would triple the size of an empty sync.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
+  app.use(disableCaching);
+  app.use(compression());
+  app.use(createRouter(routes, context));
+  app.use(rejectUnknownRoute);
+  app.use(handleErrors);
+  return app;
+}

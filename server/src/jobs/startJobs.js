@@ -1,0 +1,3 @@
+export async function startJobs({ mailQueue }) {
+  await mailQueue.startWorker();
+}
