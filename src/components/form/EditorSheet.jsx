@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { FormProvider, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../../hooks/useServices';
+import { getErrorMessage } from '../../i18n/messages';
+import { Button } from '../Button';
+import { useConfirm } from '../Confirmation';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { useDiscardPrompt } from './useDiscardPrompt';
+
+/**
+ * The shell of every editor, as the root of a sheet route. `children` are fields bound to `form`.
+ * Save is disabled while a field shows an error; a failed save is explained and keeps the input.
+ *
+ * @param {object} props
+ * @param {(values: object) => Promise<boolean | void>} props.onSave Receives the schema's output.
+ *   The sheet then closes, unless `onSave` navigated or returned false.
+ * @param {{ label: string, onSave: Function }} [props.secondarySave] A second button with the same
+ *   contract, such as "Save and add another", which resets the form and returns false.
+ * @param {{ label: string, title: string, message: string, onDelete: Function }} [props.deletion]
+ */
+export function EditorSheet({
+  form,
+  saveLabel,
+  onSave,
+  secondarySave,
+  deletion,
+  children,
+  ...sheetProps
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const { haptics } = useServices();
+  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const runWithoutPrompt = useDiscardPrompt(isDirty);
+  const [saveError, setSaveError] = useState(null);
+  const hasFieldError = Object.keys(errors).length > 0;
+
+  const commitEdit = writeChanges =>
+    runWithoutPrompt(async () => {
+      setSaveError(null);
+      try {
+        const shouldClose = (await writeChanges()) !== false;
+        haptics.notifySuccess();
+        if (shouldClose && navigation.isFocused()) {
+          navigation.goBack();
+        }
+      } catch (error) {
+        setSaveError(error);
+      }
+    });
+
+  const createSubmitHandler = saveValues =>
+    form.handleSubmit(values => commitEdit(() => saveValues(values)));
+
+  const handleDelete = async () => {
+    const { title, message, onDelete } = deletion;
+    if (await confirm({ title, message, confirmLabel: t('common.delete'), isDestructive: true })) {
+      await commitEdit(onDelete);
+    }
+  };
+
+  const footer = (
+    <>
+      {saveError && <Notice role="alert" tone="danger" message={getErrorMessage(saveError)} />}
+      <Button
+        label={saveLabel ?? t('common.save')}
+        isDisabled={hasFieldError}
+        isLoading={isSubmitting}
+        onPress={createSubmitHandler(onSave)}
+      />
+      {secondarySave && (
+        <Button
+          variant="link"
+          label={secondarySave.label}
+          isDisabled={hasFieldError || isSubmitting}
+          onPress={createSubmitHandler(secondarySave.onSave)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Sheet footer={footer} onClose={() => navigation.goBack()} {...sheetProps}>
+        {children}
+        {deletion && (
+          <Button variant="dangerLink" icon={Trash} label={deletion.label} onPress={handleDelete} />
+        )}
+      </Sheet>
+    </FormProvider>
+  );
+}

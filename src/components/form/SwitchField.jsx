@@ -1,0 +1,22 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../theme';
+import { SwitchRow } from '../ListRow';
+
+/** Binds the boolean form value `name`. */
+export function SwitchField({ name, label, hint }) {
+  const { field } = useController({ name });
+  return (
+    <SwitchRow
+      title={label}
+      subtitle={hint}
+      value={field.value}
+      onChange={field.onChange}
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 0 },
+});

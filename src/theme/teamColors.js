@@ -1,0 +1,39 @@
+import { ensureContrast, getContrastRatio, mixColors } from './colorMath.js';
+import { BRAND_COLOR, palettes } from './colors.js';
+
+const BLACK = '#000000';
+const MIN_MARK_CONTRAST = 2.8;
+const MIN_TEXT_CONTRAST = 4.5;
+const GLOW_MIX_RATIO = 0.4;
+
+/**
+ * Shades of a team's colour that stay visible when the team picks white, yellow or black.
+ *
+ * @param {string | undefined} teamColour Absent for a personal event, which takes the brand colour.
+ * @param {'light' | 'dark' | 'hero'} scheme
+ * @returns {{ mark: string, onMark: string, tint: string, onTint: string, glow: string }} `mark`
+ *   fills bars and dots, `tint` is a pale fill, and `glow` lights the hero panel.
+ */
+export function getTeamColors(teamColour, scheme) {
+  const baseColor = teamColour ?? BRAND_COLOR;
+  const { background, surface, text } = scheme === 'light' ? palettes.light : palettes.dark;
+  const mark = ensureContrast(baseColor, {
+    backgroundColor: surface,
+    targetColor: text,
+    minContrast: MIN_MARK_CONTRAST,
+  });
+  const tint = mixColors(mark, background, scheme === 'light' ? 0.82 : 0.7);
+  const onTint = ensureContrast(mark, {
+    backgroundColor: tint,
+    targetColor: text,
+    minContrast: MIN_TEXT_CONTRAST,
+  });
+  const isWhiteReadable = getContrastRatio(mark, palettes.hero.text) >= MIN_TEXT_CONTRAST;
+  const onMark = isWhiteReadable ? palettes.hero.text : BLACK;
+  const glow = ensureContrast(mixColors(baseColor, palettes.light.hero, GLOW_MIX_RATIO), {
+    backgroundColor: palettes.hero.textMuted,
+    targetColor: palettes.light.hero,
+    minContrast: MIN_TEXT_CONTRAST,
+  });
+  return { mark, onMark, tint, onTint, glow };
+}
