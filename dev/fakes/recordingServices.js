@@ -1,8 +1,9 @@
 /**
  * The services that only have side effects. Each call appends its argument to
- * `calls[methodName]`, for example `calls.shareFile[0].content`.
+ * `calls[methodName]`, for example `calls.shareFile[0].content`, then runs
+ * `effects[methodName]` if there is one.
  */
-export function createRecordingServices() {
+export function createRecordingServices(effects = {}) {
   const calls = {};
 
   function createRecorder(...methodNames) {
@@ -12,6 +13,7 @@ export function createRecordingServices() {
         methodName,
         async argument => {
           calls[methodName].push(argument);
+          effects[methodName]?.(argument);
         },
       ];
     });

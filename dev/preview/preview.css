@@ -1,0 +1,61 @@
+@import '@fontsource-variable/inter';
+
+/* Inter stands in for the phone's system font. */
+* {
+  font-family: 'Inter Variable', sans-serif !important;
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone draws neither scrollbars that take space nor a focus ring around a field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+@media (min-width: 600px) {
+  html {
+    display: grid;
+    place-items: center;
+    background: light-dark(#d9dce3, #2b2e36);
+  }
+
+  /* The transform makes the body the containing block of modals, which use position: fixed. */
+  body {
+    width: 390px;
+    height: min(844px, 100vh - 48px);
+    border-radius: 24px;
+    background: Canvas;
+    box-shadow:
+      0 0 0 8px #000,
+      0 24px 64px #0006;
+    transform: translateZ(0);
+  }
+}
+
+.preview-notice {
+  position: fixed;
+  inset: auto 16px 96px;
+  z-index: 10000;
+  padding: 12px 16px;
+  border-radius: 12px;
+  background: #333;
+  color: #fff;
+  font-size: 13px;
+  white-space: pre-line;
+  pointer-events: none;
+}
