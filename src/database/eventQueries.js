@@ -1,0 +1,104 @@
+import { getCountdown } from '../domain/countdown.js';
+import { getEventScopeKey } from '../domain/scopes.js';
+import { listChangeMarks } from './changeMarkRepository.js';
+import { parseRow, selectRow, selectRows, selectScopeRows } from './selectRows.js';
+import { IN_LIST } from './sqlFragments.js';
+import { getOwnMemberships, getTeamDetail, listTeamRows } from './teamQueries.js';
+
+const PERSONAL_EVENT_CONTEXT = { team: null, membership: null, memberships: [], vehicles: [] };
+
+const canEditEvent = (event, membership) => !event.teamId || membership?.role === 'manager';
+
+/** Reads the event rows and three indexes; the events' other rows are never visited. */
+export async function listEvents(execute, { userId }) {
+  const ownMemberships = await getOwnMemberships(execute, { userId });
+  const teamRows = await listTeamRows(execute);
+  const teams = new Map(teamRows.map(({ id, name, colour }) => [id, { id, name, colour }]));
+  const results = await execute(
+    `SELECT data, is_queued,
+       scope_key IN (SELECT scope_key FROM records
+         WHERE entity = 'eventAssignment' AND membership_id ${IN_LIST}) AS is_assigned,
+       (SELECT count(*) FROM records
+         WHERE scope_key = event.scope_key AND entity = 'eventAssignment') AS crew_count,
+       (SELECT count(*) FROM change_marks WHERE scope_key = event.scope_key) AS change_count
+     FROM records AS event WHERE entity = 'event'
+     ORDER BY data ->> 'startDate', data ->> 'endDate', data ->> 'name', entity_id`,
+    [JSON.stringify([...ownMemberships.values()].map(({ id }) => id))],
+  );
+  return results
+    .map(result => {
+      const event = parseRow(result);
+      return Object.assign(event, {
+        team: teams.get(event.teamId) ?? null,
+        isAssigned: !event.teamId || result.is_assigned === 1,
+        canEdit: canEditEvent(event, ownMemberships.get(event.teamId)),
+        crewCount: result.crew_count,
+        changeCount: result.change_count,
+      });
+    })
+    .filter(event => !event.teamId || ownMemberships.has(event.teamId));
+}
+
+export async function getEventDetail(execute, { userId, eventId }) {
+  const event = await selectRow(execute, 'event', eventId);
+  const teamDetail = event?.teamId
+    ? await getTeamDetail(execute, { userId, teamId: event.teamId })
+    : PERSONAL_EVENT_CONTEXT;
+  if (!event || !teamDetail) {
+    return null;
+  }
+  const scopeKey = getEventScopeKey(eventId);
+  const listRows = (entity, order) => selectScopeRows(execute, { scopeKey, entity, order });
+  const membershipIds = new Set(teamDetail.memberships.map(({ id }) => id));
+  const assignments = await listRows('eventAssignment');
+  return {
+    ...teamDetail,
+    event,
+    canEdit: canEditEvent(event, teamDetail.membership),
+    assignments: assignments.filter(({ membershipId }) => membershipIds.has(membershipId)),
+    sessions: await listRows('session', "data ->> 'startsAt'"),
+    scheduleItems: await listRows('scheduleItem', "data ->> 'startsAt'"),
+    meals: await listRows('meal', "data ->> 'startsAt'"),
+    hotels: await listRows('hotel', "data ->> 'checkIn', data ->> 'name', data ->> 'note'"),
+    travelLegs: await selectRows(
+      execute,
+      "entity = 'travelLeg' AND data ->> 'eventId' = ? ORDER BY data ->> 'departAt', entity_id",
+      [eventId],
+    ),
+  };
+}
+
+function getMarkSortKey({ entity, current, previous }) {
+  const row = current ?? previous;
+  return entity === 'event' ? '' : (row.startsAt ?? row.departAt ?? row.checkIn);
+}
+
+/** Returns an event's change marks: the event's own first, then in time order. */
+export async function listEventChanges(execute, { eventId }) {
+  const marks = await listChangeMarks(execute, [getEventScopeKey(eventId)]);
+  return marks
+    .map(({ entity, entityId, kind, changedFields, previous, current }) => ({
+      id: entityId,
+      entity,
+      entityId,
+      kind,
+      changedFields,
+      previous,
+      current,
+    }))
+    .sort((first, second) => {
+      const [firstKey, secondKey] = [getMarkSortKey(first), getMarkSortKey(second)];
+      return Number(firstKey > secondKey) - Number(firstKey < secondKey);
+    });
+}
+
+export async function hasLiveEvent(execute, { now, deviceTimeZone }) {
+  // A venue's date is at most one day from the UTC date.
+  const candidates = await selectRows(
+    execute,
+    `entity = 'event'
+     AND data ->> 'startDate' <= date(?, '+1 day') AND data ->> 'endDate' >= date(?, '-1 day')`,
+    [now, now],
+  );
+  return candidates.some(event => getCountdown(event, { now, deviceTimeZone }).state === 'live');
+}

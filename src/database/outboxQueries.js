@@ -1,0 +1,41 @@
+import { getRecordKey } from '../domain/scopes.js';
+import { listAllChanges } from './outboxRepository.js';
+import { getLocalRecords } from './recordRepository.js';
+
+/** Converts a queued change to the `OutboxEntry` that `useOutbox` documents. */
+export function toOutboxEntry(change) {
+  const { changeId, entity, entityId, operation, fields, updatedAt, status } = change;
+  return {
+    id: changeId,
+    entity,
+    entityId,
+    operation,
+    fields,
+    updatedAt,
+    status,
+    errorCode: change.errorCode,
+    attemptCount: change.attemptCount,
+    ...change.summary,
+  };
+}
+
+export async function listOutboxEntries(execute) {
+  const changes = await listAllChanges(execute);
+  const failedChanges = changes.filter(change => change.status !== 'waiting');
+  const storedRecords = await getLocalRecords(execute, failedChanges);
+  const entries = new Map();
+  for (const change of changes) {
+    const parentEntry = entries.get(change.parentChangeId);
+    if (parentEntry) {
+      parentEntry.dependents.push(toOutboxEntry(change));
+    } else {
+      const hasTarget = change.operation === 'create' || storedRecords.has(getRecordKey(change));
+      entries.set(change.changeId, {
+        ...toOutboxEntry(change),
+        canApplyAgain: change.status !== 'waiting' && hasTarget,
+        dependents: [],
+      });
+    }
+  }
+  return [...entries.values()];
+}

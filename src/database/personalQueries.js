@@ -1,0 +1,38 @@
+import { USER_SCOPE_KEY } from '../domain/scopes.js';
+import { selectRow, selectRows, selectScopeRows } from './selectRows.js';
+import { IN_LIST } from './sqlFragments.js';
+import { getOwnMemberships } from './teamQueries.js';
+
+export function getProfile(execute, { userId }) {
+  return selectRow(execute, 'user', userId);
+}
+
+export function listBlocks(execute) {
+  return selectScopeRows(execute, {
+    scopeKey: USER_SCOPE_KEY,
+    entity: 'personalBlock',
+    order: "data ->> 'startDate', data ->> 'endDate'",
+  });
+}
+
+export function listInvites(execute) {
+  return selectScopeRows(execute, {
+    scopeKey: USER_SCOPE_KEY,
+    entity: 'invite',
+    order: "data ->> 'teamName' COLLATE NOCASE",
+  });
+}
+
+export async function listTravelLegs(execute, { userId }) {
+  const ownMemberships = await getOwnMemberships(execute, { userId });
+  return selectRows(
+    execute,
+    `rowid IN (
+       SELECT rowid FROM records WHERE scope_key = ? AND entity = 'travelLeg'
+       UNION ALL
+       SELECT rowid FROM records AS leg WHERE entity = 'travelLeg' AND membership_id ${IN_LIST}
+         AND EXISTS (SELECT 1 FROM records WHERE scope_key = leg.scope_key AND entity = 'event')
+     ) ORDER BY data ->> 'departAt', entity_id`,
+    [USER_SCOPE_KEY, JSON.stringify([...ownMemberships.values()].map(({ id }) => id))],
+  );
+}

@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import { useAccount } from './useAccount';
+
+/** Runs a query of src/database. It stays pending while signed out or while a parameter is nullish. */
+export function useAccountQuery(queryKey, query, parameters = {}) {
+  const account = useAccount();
+  return useQuery({
+    queryKey: [account?.userId, ...queryKey],
+    queryFn: () => account.read(query, parameters),
+    enabled: account !== null && Object.values(parameters).every(Boolean),
+  });
+}

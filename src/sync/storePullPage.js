@@ -1,0 +1,62 @@
+import { listWaitingChangesInScopes } from '../database/outboxRepository.js';
+import { deleteRecordsInScopes, insertRecords } from '../database/recordRepository.js';
+import {
+  getScopeVersions,
+  setScopeVersions,
+  updateSyncState,
+} from '../database/syncStateRepository.js';
+import { getScopeCollections } from '../domain/scopes.js';
+import { deleteScopes, rebuildRecords } from './rebuildRecords.js';
+import { updateChangeMarks } from './updateChangeMarks.js';
+
+function listScopeRecords({ key: scopeKey, rows }) {
+  return getScopeCollections(scopeKey).flatMap(([collectionName, entity]) =>
+    (rows[collectionName] ?? []).map((row, index) => ({
+      entity,
+      // Busy ranges have no id.
+      entityId: row.id ?? `${scopeKey}:${index}`,
+      scopeKey,
+      row,
+    })),
+  );
+}
+
+async function replaceScopes(transaction, scopes) {
+  if (scopes.length === 0) {
+    return;
+  }
+  const { execute } = transaction;
+  const scopeKeys = scopes.map(scope => scope.key);
+  const records = scopes.flatMap(listScopeRecords);
+  const waitingChanges = await listWaitingChangesInScopes(execute, scopeKeys);
+  await updateChangeMarks(transaction, records, waitingChanges);
+  await deleteRecordsInScopes(execute, scopeKeys);
+  await insertRecords(execute, records);
+  await setScopeVersions(execute, scopes);
+  await rebuildRecords(transaction, waitingChanges);
+  transaction.reportScopes(scopeKeys);
+}
+
+/**
+ * Stores one pull response that has a manifest.
+ *
+ * @returns {Promise<string[]>} The keys whose stored version still differs, in manifest order.
+ */
+export async function storePullPage(transaction, { manifest, manifestHash, pulledAt, scopes }) {
+  const { execute } = transaction;
+  const versions = await getScopeVersions(execute);
+  await deleteScopes(
+    transaction,
+    [...versions.keys()].filter(key => !(key in manifest)),
+  );
+  const changedScopes = scopes.filter(scope => versions.get(scope.key) !== scope.version);
+  await replaceScopes(transaction, changedScopes);
+  changedScopes.forEach(scope => versions.set(scope.key, scope.version));
+
+  const staleKeys = Object.keys(manifest).filter(key => versions.get(key) !== manifest[key]);
+  await updateSyncState(execute, {
+    lastPulledAt: pulledAt,
+    manifestHash: staleKeys.length === 0 ? manifestHash : null,
+  });
+  return staleKeys;
+}
