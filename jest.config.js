@@ -3,6 +3,8 @@ const NODE_TEST_DIRECTORIES = '{api,auth,database,domain,sync}';
 // These packages publish JSX, Flow or ES modules only.
 const TRANSFORMED_PACKAGES = [
   'react-native',
+  '@dr.pogodin/react-native-fs',
+  '@op-engineering/op-sqlite',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',
