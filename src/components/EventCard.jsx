@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDateRange } from '../domain/dateFormat.js';
+import { radii, spacing, useColors, useIsLargeText, useTeamColors } from '../theme';
+import { Badge, BadgeRow, QueuedBadge } from './Badge';
+import { Card } from './Card';
+import { Text } from './Text';
+
+/**
+ * An event of `useEvents` with its team's colour bar. It adds the draft, cancelled and queued
+ * badges itself; `badges` are further keyed `Badge` elements and `trailing` stands at the right.
+ */
+export function EventCard({ event, badges = [], trailing, onPress }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const { mark } = useTeamColors(event.team?.colour);
+  const isCancelled = event.status === 'cancelled';
+  const allBadges = [
+    event.status !== 'published' && (
+      <Badge key="status" label={t(`season.status.${event.status}`)} />
+    ),
+    event.isQueued && <QueuedBadge key="queued" />,
+    ...badges,
+  ].filter(Boolean);
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <View
+        role="img"
+        aria-label={event.team?.name ?? t('common.personal')}
+        style={[styles.bar, { backgroundColor: isCancelled ? colors.textDisabled : mark }]}
+      />
+      <View style={styles.content}>
+        <View style={isLargeText ? styles.stackedSummary : styles.summary}>
+          <View style={!isLargeText && styles.titles}>
+            <Text
+              variant="rowTitle"
+              color={isCancelled ? 'textMuted' : 'text'}
+              numberOfLines={isLargeText ? undefined : 2}
+              style={isCancelled && styles.cancelled}
+            >
+              {event.name}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {[event.venueName, formatDateRange(event)].filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+          {trailing}
+        </View>
+        {allBadges.length > 0 && <BadgeRow>{allBadges}</BadgeRow>}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  bar: { width: spacing.xs, borderRadius: radii.full },
+  content: { flex: 1, gap: 6 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedSummary: { alignItems: 'flex-start', gap: spacing.xs },
+  titles: { flex: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+});

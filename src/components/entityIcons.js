@@ -1,0 +1,14 @@
+import Car from 'lucide-react-native/icons/car';
+import Flag from 'lucide-react-native/icons/flag';
+import Plane from 'lucide-react-native/icons/plane';
+import Ship from 'lucide-react-native/icons/ship';
+import TrainFront from 'lucide-react-native/icons/train-front';
+import Truck from 'lucide-react-native/icons/truck';
+import Utensils from 'lucide-react-native/icons/utensils';
+import Wrench from 'lucide-react-native/icons/wrench';
+
+export const ICON_BY_ITEM_ENTITY = { session: Flag, scheduleItem: Wrench, meal: Utensils };
+
+export const ICON_BY_TRAVEL_MODE = { flight: Plane, train: TrainFront, car: Car, ferry: Ship };
+
+export const ICON_BY_VEHICLE_KIND = { racecar: Car, truck: Truck };

@@ -1,0 +1,50 @@
+import { getOverlap } from './calendarDate.js';
+
+/**
+ * @typedef {object} Conflict An event of the user's that shares dates with a block or another event.
+ * @property {string} id
+ * @property {string} startDate First shared date.
+ * @property {string} endDate Last shared date.
+ * @property {object} event
+ * @property {object} [block]
+ * @property {object} [otherEvent] Present when `block` is not.
+ */
+
+/** Whether the user is expected at `event`. A manager also sees events that they do not attend. */
+export function isAttendedEvent(event) {
+  return event.isAssigned && event.status !== 'cancelled';
+}
+
+export function compareByStartDate(first, second) {
+  return Number(first.startDate > second.startDate) - Number(first.startDate < second.startDate);
+}
+
+function createConflict(first, second) {
+  const event = first.event ?? second.event;
+  const block = first.block ?? second.block;
+  const counterpart = block ? { block } : { otherEvent: second.event };
+  const id = `${event.id}:${(block ?? second.event).id}`;
+  return { id, ...getOverlap(first, second), event, ...counterpart };
+}
+
+/** @returns {Conflict[]} In order of their first date. */
+export function findConflicts({ events, blocks }) {
+  const getDates = ({ startDate, endDate }) => ({ startDate, endDate });
+  const entries = [
+    ...events.filter(isAttendedEvent).map(event => ({ ...getDates(event), event })),
+    ...blocks.map(block => ({ ...getDates(block), block })),
+  ].sort(compareByStartDate);
+
+  const conflicts = [];
+  let openEntries = [];
+  for (const entry of entries) {
+    openEntries = openEntries.filter(openEntry => openEntry.endDate >= entry.startDate);
+    for (const openEntry of openEntries) {
+      if (openEntry.event || entry.event) {
+        conflicts.push(createConflict(openEntry, entry));
+      }
+    }
+    openEntries.push(entry);
+  }
+  return conflicts;
+}

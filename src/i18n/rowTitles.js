@@ -1,0 +1,16 @@
+import { i18n } from './i18n';
+
+/** The title of a session, schedule item or meal. A meal is named by its kind. */
+export function getItemTitle(item) {
+  return item.title ?? i18n.t(`weekend.meal.${item.kind}`);
+}
+
+/** `Hamburg to Brussels`. */
+export function getLegTitle(leg) {
+  return i18n.t('weekend.leg.route', { from: leg.fromText, to: leg.toText });
+}
+
+/** A member's name, or the invited address until they have accepted. */
+export function getMemberName(membership) {
+  return membership.displayName ?? membership.inviteEmail;
+}
