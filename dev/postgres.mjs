@@ -47,8 +47,14 @@ export function queryMaintenanceDatabase(sql, params) {
   return queryAsOwner(getDatabaseUrl('postgres'), sql, params);
 }
 
-export async function createDevelopmentDatabaseIfMissing() {
+/** Creates the development database if it is missing. `isReset` drops it first. */
+export async function prepareDevelopmentDatabase({ isReset }) {
   const name = decodeURIComponent(new URL(DATABASE_URL).pathname.slice(1));
+  if (isReset) {
+    await queryMaintenanceDatabase(
+      `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)} WITH (FORCE)`,
+    );
+  }
   const rows = await queryMaintenanceDatabase('SELECT 1 FROM pg_database WHERE datname = $1', [
     name,
   ]);

@@ -21,7 +21,6 @@ export async function watchPreview(outputDirectory) {
     build: { outDir: outputDirectory, emptyOutDir: true, sourcemap: true, watch: {} },
   });
   await new Promise(resolve => watcher.on('event', ({ code }) => code === 'END' && resolve()));
-  return { stop: () => watcher.close() };
 }
 
 /** Serves a built preview, with the API behind /api on the same origin. Port 0 is any free port. */

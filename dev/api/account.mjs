@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { getTestEmail, TEST_PASSWORD } from '../testLogins.mjs';
 import { buildCreate, buildPushBody } from './changes.mjs';
 import { requestBody } from './request.mjs';
-
-export const TEST_PASSWORD = 'lights-out-2027';
 
 const MAX_PUSH_CHANGE_COUNT = 100;
 
 export function createUniqueEmail() {
-  return `crew-${randomUUID().slice(0, 8)}@gridcall.test`;
+  return getTestEmail(`crew-${randomUUID().slice(0, 8)}`);
 }
 
 /** One signed-in user of the API. Every method throws when the server refuses. */

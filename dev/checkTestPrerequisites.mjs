@@ -1,0 +1,5 @@
+import { requireChromium, requirePostgres, requireServerPackages } from './prerequisites.mjs';
+
+requireServerPackages();
+await requirePostgres();
+requireChromium();
