@@ -1,5 +1,5 @@
-import { addDays } from './calendarDate';
-import { addMinutes, getMinutesBetween, getWallTime, getWallTimeInstants } from './time';
+import { addDays } from './calendarDate.js';
+import { addMinutes, getMinutesBetween, getWallTime, getWallTimeInstants } from './time.js';
 
 /**
  * @typedef {object} Move

@@ -1,0 +1,159 @@
+// Turns pasted text into sessions. Every non-blank line ends up in a session, in `headingLines`
+// or in `unparsedLines`, and a reading that rests on a guess names it in `assumption`.
+
+import { addDays, listDates } from './calendarDate.js';
+import { countCharacters } from './text.js';
+import { getOffsetMinutes } from './time.js';
+import { detectIsDayFirst, resolveDay } from './timetable/dayResolver.js';
+import { readEntries } from './timetable/entries.js';
+import { splitRecords } from './timetable/records.js';
+import { guessSessionKind } from './timetable/sessionKind.js';
+import {
+  detectHasDurationColumn,
+  detectIsTwelveHour,
+  resolveSessionTimes,
+} from './timetable/sessionTimes.js';
+import { mergeStackedLines } from './timetable/stackedLines.js';
+
+/**
+ * @typedef {object} ParsedSession
+ * @property {string} title
+ * @property {string} startsAt
+ * @property {string | null} endsAt Null where the text has none.
+ * @property {'practice' | 'qualifying' | 'race' | 'other'} kind
+ * @property {boolean} isTimeConfirmed
+ * @property {string} location
+ * @property {string} note
+ * @property {number[]} lineNumbers
+ * @property {'afternoon' | 'nextDay' | 'weekday' | 'dayNumber'} [assumption]
+ */
+
+/**
+ * @typedef {object} UnparsedLine
+ * @property {number} lineNumber
+ * @property {string} text
+ * @property {string} reason One of the causes listed in docs/timetables.md.
+ * @property {string} title What could be read of the title.
+ * @property {string} [date] The line's day, where it is known.
+ */
+
+export const MAX_TIMETABLE_LENGTH = 100000;
+
+function createEventContext({ startDate, endDate, venueTz }) {
+  const eventDates = listDates(startDate, endDate);
+  const offsets = eventDates.map(date => getOffsetMinutes(`${date}T12:00:00Z`, venueTz));
+  return {
+    startDate,
+    endDate,
+    venueTz,
+    eventDates,
+    eventYear: Number(startDate.slice(0, 4)),
+    venueOffsets: [...new Set(offsets)],
+  };
+}
+
+/** The conventions that hold for the whole text and that no single line reveals. */
+function detectConventions(entries, eventDates) {
+  const ranges = entries.map(entry => entry.range).filter(Boolean);
+  const dateTokens = entries.flatMap(entry => entry.dates ?? []);
+  return {
+    isDayFirst: detectIsDayFirst(dateTokens, eventDates),
+    isTwelveHour: detectIsTwelveHour(ranges),
+    hasDurationColumn: detectHasDurationColumn(ranges),
+    defaultZone: entries.find(entry => entry.zone)?.zone,
+    hasRowDates:
+      entries.filter(entry => entry.range && entry.dates.length).length > ranges.length / 2,
+  };
+}
+
+/** Text above the first day heading or header row is the document's title. */
+function countTitleEntries(entries) {
+  const firstIndex = entries.findIndex(
+    entry => entry.type === 'timed' || entry.isTableRow || entry.isUnconfirmed,
+  );
+  const headingIndexes = entries
+    .slice(0, Math.max(firstIndex, 0))
+    .map((entry, index) => (entry.type === 'text' ? 0 : index));
+  return headingIndexes.find(index => index > 0 && entries[0].type !== 'day') ?? 0;
+}
+
+function isHeading(entry, context) {
+  if (entry.type !== 'day') {
+    return entry.type === 'header';
+  }
+  // Where rows carry their own dates, "8 May Parade" is a session that lacks its time.
+  return !entry.isUnconfirmed && !(entry.title && (entry.isTableRow || context.hasRowDates));
+}
+
+function readSession(entry, day, previousMinutes, context) {
+  if (entry.type !== 'timed') {
+    return { reason: entry.reason ?? (entry.isUnconfirmed ? 'timeNotSet' : 'noTime') };
+  }
+  const reason = entry.reason ?? day.reason ?? (entry.title ? undefined : 'noTitle');
+  if (reason) {
+    return { reason };
+  }
+  const times = resolveSessionTimes(entry, day.date, previousMinutes, context);
+  const isAfterEvent = times.assumption === 'nextDay' && addDays(day.date, 1) > context.endDate;
+  return isAfterEvent ? { reason: 'outsideEvent' } : times;
+}
+
+/**
+ * @param {string} text
+ * @param {{ startDate: string, endDate: string, venueTz: string }} event
+ * @param {{ defaultDate?: string }} [options] `defaultDate` is the day of rows that name none.
+ * @returns {{ sessions: ParsedSession[], unparsedLines: UnparsedLine[],
+ *   headingLines: { lineNumber: number, text: string }[] }}
+ */
+export function parseTimetable(text, event, { defaultDate } = {}) {
+  const result = { sessions: [], unparsedLines: [], headingLines: [] };
+  if (countCharacters(text) > MAX_TIMETABLE_LENGTH) {
+    result.unparsedLines.push({ lineNumber: 1, text: '', title: '', reason: 'textTooLong' });
+    return result;
+  }
+  const eventContext = createEventContext(event);
+  const entries = mergeStackedLines(readEntries(splitRecords(text), eventContext));
+  const context = { ...eventContext, ...detectConventions(entries, eventContext.eventDates) };
+  const titleEntryCount = countTitleEntries(entries);
+  const fallbackDate = event.startDate === event.endDate ? event.startDate : defaultDate;
+  const fallbackDay = fallbackDate ? { date: fallbackDate } : { reason: 'noDay' };
+
+  let day = fallbackDay;
+  let previousMinutes;
+  entries.forEach((entry, index) => {
+    const previousDate = day.date;
+    if (entry.isDateUnreadable) {
+      day = { reason: 'unreadableDate' };
+    } else if (entry.dates?.length > 0) {
+      day = resolveDay(entry.dates[0], context, previousDate);
+    } else if (entry.type === 'day') {
+      day = fallbackDay;
+    }
+    if (day.date !== previousDate || entry.type === 'day') {
+      previousMinutes = undefined;
+    }
+    if (index < titleEntryCount || isHeading(entry, context)) {
+      result.headingLines.push(...entry.lines);
+      return;
+    }
+    const { reason, ...times } = readSession(entry, day, previousMinutes, context);
+    if (reason) {
+      const details = { reason, title: entry.title, date: day.date };
+      result.unparsedLines.push(...entry.lines.map(line => ({ ...line, ...details })));
+      return;
+    }
+    previousMinutes = times.startMinutes;
+    result.sessions.push({
+      title: entry.title,
+      startsAt: times.startsAt,
+      endsAt: times.endsAt,
+      kind: guessSessionKind(entry.title),
+      isTimeConfirmed: !entry.isUnconfirmed,
+      location: entry.location ?? '',
+      note: entry.note ?? '',
+      lineNumbers: entry.lines.map(line => line.lineNumber),
+      assumption: times.assumption ?? day.assumption,
+    });
+  });
+  return result;
+}

@@ -1,0 +1,157 @@
+import fc from 'fast-check';
+import { SPA_EVENT, summarizeTimetable } from '../../dev/testing/timetableSummary.js';
+import { MAX_TIMETABLE_LENGTH, parseTimetable } from './timetableParser.js';
+
+describe('parseTimetable', () => {
+  it('returns instants in UTC, and null where the text has no end', () => {
+    const text = 'Saturday 8 May\n09:00-09:45 Free practice\n14:00 Race';
+    expect(parseTimetable(text, SPA_EVENT).sessions).toMatchObject([
+      {
+        title: 'Free practice',
+        startsAt: '2027-05-08T07:00:00.000Z',
+        endsAt: '2027-05-08T07:45:00.000Z',
+        kind: 'practice',
+      },
+      { title: 'Race', startsAt: '2027-05-08T12:00:00.000Z', endsAt: null, kind: 'race' },
+    ]);
+  });
+
+  it('uses the true offset on each side of a clock change', () => {
+    const event = { ...SPA_EVENT, startDate: '2027-10-30', endDate: '2027-10-31' };
+    expect(parseTimetable('Sat 22:00-06:00 Night race', event).sessions).toMatchObject([
+      { startsAt: '2027-10-30T20:00:00.000Z', endsAt: '2027-10-31T05:00:00.000Z' },
+    ]);
+  });
+
+  it("reads an organiser's PDF with page furniture", () => {
+    const lines = [
+      'SPA CLASSIC 7-9 May 2027',
+      'Version 4 - 28/04/2027 17:05',
+      'FRIDAY 7 MAY',
+      'Start End Duration Series Session',
+      '08:30 09:00 00:30 Formula 4 Free Practice 1',
+      '09:10 10:10 01:00 GT Cup Free Practice',
+      'LUNCH BREAK',
+      'Page 1 of 2',
+      '----------',
+      '13:05 13:25 00:20 Formula 4 Qualifying',
+      'SATURDAY 8 MAY',
+      'Start End Duration Series Session',
+      '10:00 10:32 00:32 Formula 4 Race 1',
+    ];
+    expect(summarizeTimetable(lines)).toEqual([
+      'Fri 08:30-09:00 Formula 4 Free Practice 1',
+      'Fri 09:10-10:10 GT Cup Free Practice',
+      'Fri 13:05-13:25 Formula 4 Qualifying',
+      'Sat 10:00-10:32 Formula 4 Race 1',
+      'line 7: noTime',
+      'line 8: noTime',
+    ]);
+  });
+
+  it('lists a dated row without a time', () => {
+    expect(summarizeTimetable(['Fri 09:00 Test', 'Sat Parade', 'Sun 14:00 Race'])).toEqual([
+      'Fri 09:00 Test',
+      'Sun 14:00 Race',
+      'line 2: noTime',
+    ]);
+  });
+
+  it('lists every row when a note puts all times in another zone', () => {
+    expect(summarizeTimetable(['All times ET', 'Sunday', '8:00 a.m. Race'])).toEqual([
+      'line 3: otherTimeZone',
+    ]);
+  });
+
+  it('reads the small hours under an evening as the next day, and says so', () => {
+    const { sessions } = parseTimetable('Saturday\n22:00 Stint 4\n01:30 Stint 5', SPA_EVENT);
+    expect(sessions[1]).toMatchObject({
+      startsAt: '2027-05-08T23:30:00.000Z',
+      assumption: 'nextDay',
+    });
+  });
+
+  it('reads 12-hour times without p.m. as the afternoon, and says so', () => {
+    const { sessions } = parseTimetable('Saturday\n11:30-12:15 Test\n1:30-2:00 Race', SPA_EVENT);
+    expect(sessions[1]).toMatchObject({
+      startsAt: '2027-05-08T11:30:00.000Z',
+      endsAt: '2027-05-08T12:00:00.000Z',
+      assumption: 'afternoon',
+    });
+  });
+
+  it('refuses text past the length limit', () => {
+    expect(summarizeTimetable(['x'.repeat(MAX_TIMETABLE_LENGTH + 1)])).toEqual([
+      'line 1: textTooLong',
+    ]);
+  });
+});
+
+describe('parseTimetable properties', () => {
+  const fragment = fc.oneof(
+    fc.constantFrom(
+      ...['Friday', 'Sa', '8 May', '07/05', '2027-05-09', '08.05', 'Day 2', 'mar', 'TBC', 'UTC'],
+      ...['09:00', '9.30', '14h', '2pm', '24:00', '1430', 'noon', '45 min', '(+1)', '99:99', 'BST'],
+      ...['Race', 'Start', 'End', 'Date', 'Session', 'Duration', 'Version', 'constructor', 'é🏁'],
+      ...[' ', ' ', ' - ', '\t', '\t', ',', ';', '|', '"', '(', ')'],
+    ),
+    fc.constantFrom('\n', ' ', 'Saturday\n', '\n10:00-11:00 '),
+    fc.string({ maxLength: 3 }),
+  );
+  const timetableText = fc
+    .array(fragment, { maxLength: 60, size: 'max' })
+    .map(fragments => fragments.join(''));
+  const runOptions = { seed: 7, numRuns: 1500 };
+
+  function listReportedLineNumbers({ sessions, headingLines, unparsedLines }) {
+    const lineNumbers = [
+      ...sessions.flatMap(session => session.lineNumbers),
+      ...[...headingLines, ...unparsedLines].map(line => line.lineNumber),
+    ];
+    return [...new Set(lineNumbers)].sort((first, second) => first - second);
+  }
+
+  function listNonBlankLineNumbers(text) {
+    return text.split('\n').flatMap((line, index) => (line.trim() ? [index + 1] : []));
+  }
+
+  it('reports every non-blank line as a session, a heading or a listed line', () => {
+    fc.assert(
+      fc.property(timetableText, text => {
+        expect(listReportedLineNumbers(parseTimetable(text, SPA_EVENT))).toEqual(
+          listNonBlankLineNumbers(text),
+        );
+      }),
+      runOptions,
+    );
+  });
+
+  it('returns only sessions that have a title and end after they start', () => {
+    fc.assert(
+      fc.property(timetableText, text =>
+        parseTimetable(text, SPA_EVENT).sessions.every(
+          ({ title, startsAt, endsAt }) => title !== '' && (endsAt === null || endsAt > startsAt),
+        ),
+      ),
+      runOptions,
+    );
+  });
+
+  // A pattern that backtracks badly runs into Jest's timeout here.
+  it.each([
+    ['sessions', 'Sat 09:00-10:00 Free practice\n'],
+    ['one line', '9:00 '],
+    ['long lines of times', `${'9:00 '.repeat(199)}\n`],
+    ['long lines of weekdays', `${'Sa 8 '.repeat(199)}\n`],
+    ['long lines of punctuation', `x${' -'.repeat(490)}x\n`],
+    ['long lines of brackets', `${'('.repeat(490)}${' '.repeat(490)}9:00\n`],
+    ['long lines of cells', `${'1\t'.repeat(490)}\n`],
+    ['open quotes', '"a\n'],
+    ['stacked times', '9:00\na\n'],
+  ])('reports every line of 100,000 characters of %s', (_, unit) => {
+    const text = unit.repeat(Math.floor(MAX_TIMETABLE_LENGTH / unit.length));
+    expect(listReportedLineNumbers(parseTimetable(text, SPA_EVENT))).toEqual(
+      listNonBlankLineNumbers(text),
+    );
+  });
+});
