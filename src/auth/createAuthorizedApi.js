@@ -16,6 +16,7 @@ export function createAuthorizedApi({ services, userId, onRefusal }) {
   const enqueueTask = createTaskQueue();
   let tokenPair = null;
   let pendingRefresh = null;
+  let isRefused = false;
   let isClosed = false;
 
   const getTokenPair = () =>
@@ -30,7 +31,13 @@ export function createAuthorizedApi({ services, userId, onRefusal }) {
     if (!isClosed) {
       await writeTokenPair(services, userId, nextPair);
       tokenPair = nextPair;
+      isRefused = false;
     }
+  }
+
+  function reportRefusal(code) {
+    isRefused = true;
+    return onRefusal(code);
   }
 
   async function refreshTokenPair(expiredPair) {
@@ -43,7 +50,7 @@ export function createAuthorizedApi({ services, userId, onRefusal }) {
         return;
       }
       if (REFRESH_REFUSAL_CODES.includes(error.code)) {
-        await onRefusal(error.code);
+        await reportRefusal(error.code);
       }
       throw error;
     }
@@ -54,7 +61,7 @@ export function createAuthorizedApi({ services, userId, onRefusal }) {
     const sentPair = await getTokenPair();
     if (!sentPair) {
       const code = 'INVALID_REFRESH_TOKEN';
-      await onRefusal(code);
+      await reportRefusal(code);
       throw new ApiError({ code, status: 401, message: `${route} requires a stored token pair` });
     }
     try {
@@ -76,6 +83,8 @@ export function createAuthorizedApi({ services, userId, onRefusal }) {
   return {
     sendRequest,
     getTokenPair,
+    /** Whether the current refresh token was refused since this client was created. */
+    isRefused: () => isRefused,
     setTokenPair: nextPair => enqueueTask(() => storeTokenPair(nextPair)),
     /** Fails pending requests. No token is written after the returned promise resolves. */
     close() {

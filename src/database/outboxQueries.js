@@ -1,4 +1,4 @@
-import { getRecordKey } from '../domain/scopes.js';
+import { getRecordKey, parseScopeKey } from '../domain/scopes.js';
 import { listAllChanges } from './outboxRepository.js';
 import { getLocalRecords } from './recordRepository.js';
 
@@ -19,17 +19,30 @@ export function toOutboxEntry(change) {
   };
 }
 
+/** Returns the key of the row without which `change` cannot apply, or null if it needs none. */
+function getTargetKey(change) {
+  if (change.operation !== 'create') {
+    return change;
+  }
+  const { type, id } = parseScopeKey(change.scopeKey);
+  return id && id !== change.entityId ? { entity: type, entityId: id } : null;
+}
+
 export async function listOutboxEntries(execute) {
   const changes = await listAllChanges(execute);
   const failedChanges = changes.filter(change => change.status !== 'waiting');
-  const storedRecords = await getLocalRecords(execute, failedChanges);
+  const storedRecords = await getLocalRecords(
+    execute,
+    failedChanges.map(getTargetKey).filter(Boolean),
+  );
   const entries = new Map();
   for (const change of changes) {
     const parentEntry = entries.get(change.parentChangeId);
     if (parentEntry) {
       parentEntry.dependents.push(toOutboxEntry(change));
     } else {
-      const hasTarget = change.operation === 'create' || storedRecords.has(getRecordKey(change));
+      const targetKey = getTargetKey(change);
+      const hasTarget = !targetKey || storedRecords.has(getRecordKey(targetKey));
       entries.set(change.changeId, {
         ...toOutboxEntry(change),
         canApplyAgain: change.status !== 'waiting' && hasTarget,

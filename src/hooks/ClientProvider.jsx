@@ -15,7 +15,6 @@ const QUERY_DEFAULTS = {
   staleTime: Infinity,
   gcTime: Infinity,
   retry: false,
-  throwOnError: true,
 };
 
 /** iOS reports `inactive` for system overlays, during which the app is still visible. */

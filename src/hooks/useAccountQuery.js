@@ -8,5 +8,7 @@ export function useAccountQuery(queryKey, query, parameters = {}) {
     queryKey: [account?.userId, ...queryKey],
     queryFn: () => account.read(query, parameters),
     enabled: account !== null && Object.values(parameters).every(Boolean),
+    // A read fails while signing out closes the database; any other failure is a fault.
+    throwOnError: () => account?.isOpen(),
   });
 }

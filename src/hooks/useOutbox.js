@@ -22,7 +22,7 @@ import { useAccountQuery } from './useAccountQuery';
  * @property {string|null} eventId
  * @property {string|null} eventName
  * @property {string|null} timeZone The event's zone, for showing the instants in `fields`.
- * @property {boolean} canApplyAgain False while waiting, and when the row to change is gone.
+ * @property {boolean} canApplyAgain False while waiting, and when its row, event or team is gone.
  * @property {object[]} dependents The entries grouped under a rejected create, in this shape
  *   without the last two properties. They are applied again or discarded with it.
  */

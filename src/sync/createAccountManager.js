@@ -44,19 +44,27 @@ export function createAccountManager(services) {
       }
     });
 
-  const requireReauthentication = account =>
+  const updateReauthentication = account =>
     enqueueIfCurrent(account, async () => {
-      state.setState({ isReauthenticationRequired: true });
-      await writeStoredAccount(services, state.getState());
+      const isReauthenticationRequired = account.api.isRefused();
+      if (isReauthenticationRequired !== state.getState().isReauthenticationRequired) {
+        state.setState({ isReauthenticationRequired });
+        await writeStoredAccount(services, state.getState());
+      }
     });
 
   async function openUserAccount(user) {
     const account = await openAccount({
       services,
       user,
-      isAuthenticated: () => !state.getState().isReauthenticationRequired,
       onRefusal: code =>
-        code === 'ACCOUNT_DELETED' ? eraseAccount(account) : requireReauthentication(account),
+        code === 'ACCOUNT_DELETED' ? eraseAccount(account) : updateReauthentication(account),
+    });
+    // A successful sync withdraws a sign-in request that was stored by an earlier launch.
+    account.subscribeToCompletions(({ error }) => {
+      if (!error) {
+        updateReauthentication(account).catch(services.crashReporter.recordError);
+      }
     });
     return account;
   }

@@ -5,7 +5,10 @@ import { storePullPage } from './storePullPage.js';
 
 const MAX_SCOPES_PER_REQUEST = 16;
 
-/** Returns `pullScopes()`, which makes the stored scopes equal to the server's, page by page. */
+/**
+ * Returns `pullScopes()`, which makes the stored scopes equal to the server's, page by page, and
+ * resolves with the last `pulledAt`.
+ */
 export function createPuller({ store, api }) {
   let scopesPerRequest = MAX_SCOPES_PER_REQUEST;
   let hasFirstPageTimedOut = false;
@@ -53,14 +56,18 @@ export function createPuller({ store, api }) {
   return async function pullScopes() {
     const receivedKeys = new Set();
     let page = await requestFirstPage();
-    while (page?.manifest) {
+    while (page.manifest) {
       page.scopes.forEach(scope => receivedKeys.add(scope.key));
       // A scope that changes again after it arrived is left to the next sync, so that the pull
       // ends even while a manager keeps editing.
       const staleKeys = await store.write(storePullPage, page);
       const missingKeys = staleKeys.filter(key => !receivedKeys.has(key));
-      page = missingKeys.length > 0 ? await requestScopes(missingKeys) : null;
+      if (missingKeys.length === 0) {
+        break;
+      }
+      page = await requestScopes(missingKeys);
     }
     scopesPerRequest = Math.min(scopesPerRequest * 2, MAX_SCOPES_PER_REQUEST);
+    return page.pulledAt;
   };
 }

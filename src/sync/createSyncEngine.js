@@ -49,10 +49,13 @@ export async function createSyncEngine({ store, api, getNow, canSync, onUnexpect
   let nextRun = null;
 
   async function pullAndRecord() {
-    await pullScopes();
-    const state = { lastSyncedAt: getNow() };
+    const state = { lastPulledAt: await pullScopes(), lastSyncedAt: getNow() };
     await store.write(({ execute }) => updateSyncState(execute, state));
-    status.setState({ ...state, hasSyncedThisLaunch: true, isFirstSyncPending: false });
+    status.setState({
+      lastSyncedAt: state.lastSyncedAt,
+      hasSyncedThisLaunch: true,
+      isFirstSyncPending: false,
+    });
   }
 
   async function runSync() {

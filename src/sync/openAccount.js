@@ -24,7 +24,7 @@ async function ensureProfile(store, user) {
 }
 
 /** Opens one user's database, HTTP client and sync engine. Makes no request. */
-export async function openAccount({ services, user, isAuthenticated, onRefusal }) {
+export async function openAccount({ services, user, onRefusal }) {
   const userId = user.id;
   const getNow = () => new Date(services.clock.getNow()).toISOString();
   const database = await openDatabase(services.sqlite, getDatabaseName(userId));
@@ -38,7 +38,8 @@ export async function openAccount({ services, user, isAuthenticated, onRefusal }
     store,
     api,
     getNow,
-    canSync: () => !isClosed && isAuthenticated(),
+    // A refused token is presented again once per launch, to learn of a later account deletion.
+    canSync: () => !isClosed && !api.isRefused(),
     onUnexpectedError: error => services.crashReporter.recordError(error),
   });
 
@@ -61,6 +62,7 @@ export async function openAccount({ services, user, isAuthenticated, onRefusal }
     /** Asks the scheduler, if one is running, for a sync. */
     requestSync: syncRequests.emit,
     subscribeToSyncRequests: syncRequests.subscribe,
+    isOpen: () => !isClosed,
     async close() {
       isClosed = true;
       await Promise.all([api.close(), database.close()]);

@@ -45,7 +45,8 @@ export function startScheduler({ account, services }) {
       return;
     }
     if (error) {
-      retryTimer = setTimeout(account.sync, getBackoffMs(failureCount));
+      const retryAfterMs = (error.details?.[0]?.retryAfterSeconds ?? 0) * 1000;
+      retryTimer = setTimeout(account.sync, retryAfterMs + getBackoffMs(failureCount));
     }
     // Checked every minute, because an event can become live while the app is open.
     liveTimer = setInterval(
