@@ -28,12 +28,14 @@ export function App({ services }) {
           <I18nextProvider i18n={i18n}>
             <ThemeProvider>
               <ThemedStatusBar />
-              {/* The client is outside the boundary, so syncing goes on after a screen fails. */}
-              <ClientProvider services={services}>
-                <ErrorBoundary onError={handleError}>
-                  <RootNavigator />
-                </ErrorBoundary>
-              </ClientProvider>
+              {/* The inner boundary leaves the client mounted, so queued changes are still sent. */}
+              <ErrorBoundary onError={handleError}>
+                <ClientProvider services={services}>
+                  <ErrorBoundary onError={handleError}>
+                    <RootNavigator />
+                  </ErrorBoundary>
+                </ClientProvider>
+              </ErrorBoundary>
               <ToastHost />
             </ThemeProvider>
           </I18nextProvider>

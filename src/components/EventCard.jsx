@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatDateRange } from '../domain/dateFormat.js';
+import { getVenueAndDates } from '../i18n/rowTitles';
 import { radii, spacing, useColors, useIsLargeText, useTeamColors } from '../theme';
 import { Badge, BadgeRow, QueuedBadge } from './Badge';
 import { Card } from './Card';
@@ -43,7 +43,7 @@ export function EventCard({ event, badges = [], trailing, onPress }) {
               {event.name}
             </Text>
             <Text variant="caption" color="textMuted">
-              {[event.venueName, formatDateRange(event)].filter(Boolean).join(' · ')}
+              {getVenueAndDates(event)}
             </Text>
           </View>
           {trailing}

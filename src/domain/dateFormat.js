@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { getMonth } from './calendarDate.js';
+import { getWallTime } from './time.js';
 
 const PATTERN_BY_STYLE = {
   full: 'EEE d MMM yyyy',
@@ -22,6 +23,19 @@ export function formatDate(date, style) {
   const [year, month, day = 1] = date.split('-').map(Number);
   // Noon exists in every zone, whereas some clock changes skip midnight.
   return format(new Date(year, month - 1, day, 12), PATTERN_BY_STYLE[style]);
+}
+
+/** `Thu 6 May, 07:15` on the clocks of `timeZone`. `dateStyle` is a style of `formatDate`. */
+export function formatDateTime(instant, timeZone, dateStyle) {
+  const { date, time } = getWallTime(instant, timeZone);
+  return `${formatDate(date, dateStyle)}, ${time}`;
+}
+
+/** The time alone when `instant` is on the same date as `referenceInstant`, else with its day. */
+export function formatRelativeTime(instant, referenceInstant, timeZone) {
+  const { date, time } = getWallTime(instant, timeZone);
+  const isSameDate = date === getWallTime(referenceInstant, timeZone).date;
+  return isSameDate ? time : formatDateTime(instant, timeZone, 'weekdayDay');
 }
 
 /** `3 May`, `3–5 May` or `30 Apr – 2 May`. */

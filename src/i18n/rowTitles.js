@@ -1,3 +1,4 @@
+import { formatDateRange } from '../domain/dateFormat.js';
 import { i18n } from './i18n';
 
 /** The title of a session, schedule item or meal. A meal is named by its kind. */
@@ -13,4 +14,9 @@ export function getLegTitle(leg) {
 /** A member's name, or the invited address until they have accepted. */
 export function getMemberName(membership) {
   return membership.displayName ?? membership.inviteEmail;
+}
+
+/** `Monza · 28–30 May`. */
+export function getVenueAndDates(event) {
+  return [event.venueName, formatDateRange(event)].filter(Boolean).join(' · ');
 }

@@ -9,6 +9,7 @@ export const SIGNED_OUT_ROUTES = {
 /** Full screens, pushed over the tabs. */
 export const SCREEN_ROUTES = {
   // Race weekend
+  EventDetail: () => require('../screens/EventDetailScreen').EventDetailScreen,
 
   // Event planning
 
@@ -22,6 +23,10 @@ export const SCREEN_ROUTES = {
 /** Bottom sheets, whose root is a `Sheet` or an `EditorSheet`. */
 export const SHEET_ROUTES = {
   // Race weekend
+  ItemDetails: () => require('../screens/ItemDetailsScreen').ItemDetailsScreen,
+  HotelDetails: () => require('../screens/HotelDetailsScreen').HotelDetailsScreen,
+  TravelLegDetails: () => require('../screens/TravelLegDetailsScreen').TravelLegDetailsScreen,
+  VenueDetails: () => require('../screens/VenueDetailsScreen').VenueDetailsScreen,
 
   // Personal planning
 

@@ -13,6 +13,7 @@ export const typography = {
   heading: { fontSize: 24, lineHeight: 29, fontWeight: '800', letterSpacing: -0.6 },
   subheading: { fontSize: 18, lineHeight: 24, fontWeight: '800', letterSpacing: -0.3 },
   rowTitle: { fontSize: 16, lineHeight: 20, fontWeight: '700', letterSpacing: -0.2 },
+  cardTitle: { fontSize: 14, lineHeight: 18, fontWeight: '700', letterSpacing: -0.2 },
   time: { fontSize: 16, lineHeight: 20, fontWeight: '700', fontVariant: TABULAR_NUMERALS },
   control: { fontSize: 16, lineHeight: 20, fontWeight: '600', letterSpacing: -0.2 },
   body: { fontSize: 15, lineHeight: 20, fontWeight: '400' },

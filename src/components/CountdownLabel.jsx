@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from './Badge';
+import { Text } from './Text';
+
+/** The result of `getCountdown` in words. A cancelled event has none. */
+export function CountdownLabel({ countdown: { state, dayCount } }) {
+  const { t } = useTranslation();
+  if (state === 'cancelled') {
+    return null;
+  }
+  const label = t(`season.countdown.${state}`, { dayCount });
+  if (state === 'live') {
+    return <Badge tone="live" label={label} />;
+  }
+  return (
+    <Text variant="captionStrong" color={state === 'finished' ? 'textMuted' : 'text'}>
+      {label}
+    </Text>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { getTabTime } from '../../domain/timeline.js';
+import { spacing, typography, useIsLargeText } from '../../theme';
+
+/** An item's start and end. On the later days of an item that runs overnight it reads "until". */
+export function TimeColumn({ item, timeZone, tabDate }) {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const columnStyle = isLargeText ? styles.line : styles.column;
+  const getTime = instant => getTabTime(instant, { timeZone, tabDate });
+
+  if (!item.isTimeConfirmed) {
+    return (
+      <View style={columnStyle}>
+        <Text variant="time">{t('weekend.tbc')}</Text>
+      </View>
+    );
+  }
+  if (item.startDate < tabDate) {
+    return (
+      <View style={columnStyle}>
+        <Text variant="caption" color="textMuted">
+          {t('weekend.until')}
+        </Text>
+        <Time variant="time" {...getTime(item.endsAt)} />
+      </View>
+    );
+  }
+  return (
+    <View style={columnStyle}>
+      <Time
+        variant="time"
+        color={item.isRemoved ? 'textMuted' : 'text'}
+        {...getTime(item.startsAt)}
+      />
+      {Boolean(item.endsAt) && (
+        <Time variant="caption" color="textMuted" {...getTime(item.endsAt)} />
+      )}
+    </View>
+  );
+}
+
+function Time({ time, suffix, ...textProps }) {
+  return (
+    <Text style={styles.time} {...textProps}>
+      {time}
+      {suffix !== '' && <Text variant="badge" color="accent">{` ${suffix}`}</Text>}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: 56 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  time: { fontVariant: typography.time.fontVariant },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/Badge';
+import { CountdownLabel } from '../../components/CountdownLabel';
+import { DatedRow } from '../../components/DatedRow';
+import { EventCard } from '../../components/EventCard';
+import { getCountdown } from '../../domain/countdown.js';
+import { useDateClock } from '../../hooks/useDateClock';
+import { i18n } from '../../i18n/i18n';
+
+function describeConflicts(event, conflicts) {
+  if (conflicts.length > 1) {
+    return i18n.t('season.overlap.several', { count: conflicts.length });
+  }
+  const [conflict] = conflicts;
+  if (conflict.block) {
+    return i18n.t(`season.overlap.${conflict.block.type}`);
+  }
+  const otherEvent = conflict.event.id === event.id ? conflict.otherEvent : conflict.event;
+  return i18n.t('season.overlap.event', { name: otherEvent.name });
+}
+
+export function EventRow({ event, conflicts }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const countdown = getCountdown(event, useDateClock());
+  const badges = [
+    event.changeCount > 0 && (
+      <Badge
+        key="changes"
+        tone="warning"
+        label={t('season.changes', { count: event.changeCount })}
+      />
+    ),
+    conflicts.length > 0 && (
+      <Badge
+        key="conflicts"
+        tone="danger"
+        icon={TriangleAlert}
+        label={describeConflicts(event, conflicts)}
+      />
+    ),
+  ];
+
+  return (
+    <DatedRow date={event.startDate} isMuted={['finished', 'cancelled'].includes(countdown.state)}>
+      <EventCard
+        event={event}
+        badges={badges}
+        trailing={<CountdownLabel countdown={countdown} />}
+        onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+      />
+    </DatedRow>
+  );
+}

@@ -1,0 +1,39 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SectionHeading } from '../../components/SectionHeading';
+import { formatDate } from '../../domain/dateFormat.js';
+import { getLocalDate } from '../../domain/time.js';
+import { useDateClock } from '../../hooks/useDateClock';
+import { spacing } from '../../theme';
+import { BlockRow } from './BlockRow';
+import { EventRow } from './EventRow';
+
+/** Draws one `SeasonRow` of domain/season.js. */
+export const SeasonRow = memo(({ row }) => {
+  switch (row.type) {
+    case 'month':
+      return <MonthRow month={row.month} trackDayCount={row.trackDayCount} />;
+    case 'block':
+      return <BlockRow block={row.block} />;
+    default:
+      return <EventRow event={row.event} conflicts={row.conflicts} />;
+  }
+});
+
+function MonthRow({ month, trackDayCount }) {
+  const { t } = useTranslation();
+  const { now, deviceTimeZone } = useDateClock();
+  const isThisYear = getLocalDate(now, deviceTimeZone).slice(0, 4) === month.slice(0, 4);
+  return (
+    <SectionHeading
+      title={formatDate(month, isThisYear ? 'month' : 'monthYear')}
+      detail={trackDayCount > 0 && t('season.trackDays', { count: trackDayCount })}
+      style={styles.month}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

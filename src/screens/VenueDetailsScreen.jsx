@@ -1,0 +1,63 @@
+import Navigation from 'lucide-react-native/icons/navigation';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
+import { ListGroup } from '../components/ListGroup';
+import { MissingSheet } from '../components/MissingContent';
+import { useOpenMap } from '../components/useOpenMap';
+import { formatOffset, getZoneCity } from '../domain/time.js';
+import { useServices } from '../hooks/useServices';
+import { radii } from '../theme';
+import { AddressRow, DetailRow, DetailSheet } from './EventDetail/DetailSheet';
+import { useEventRow } from './EventDetail/useEventRow';
+
+/** The venue's pin, address and zone. Params: `eventId`. */
+export function VenueDetailsScreen({ route }) {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const openMap = useOpenMap();
+  const { row: event } = useEventRow(route.params.eventId, detail => detail.event);
+
+  if (!event) {
+    return event === null ? <MissingSheet /> : null;
+  }
+
+  const pin = { latitude: event.venueLat, longitude: event.venueLng };
+  const hasPin = pin.latitude !== null;
+  const location = { ...pin, address: event.venueAddress || event.venueName };
+  const footer = (hasPin || location.address !== '') && (
+    <Button
+      icon={Navigation}
+      label={t('weekend.venue.openMap')}
+      onPress={() => openMap(location)}
+    />
+  );
+
+  return (
+    <DetailSheet
+      eyebrow={t('weekend.venue.label')}
+      title={event.venueName || event.name}
+      footer={footer}
+    >
+      {hasPin && MapView && (
+        <View style={styles.mapFrame}>
+          <MapView {...pin} style={StyleSheet.absoluteFill} />
+        </View>
+      )}
+      <ListGroup>
+        {Boolean(event.venueAddress) && <AddressRow location={location} />}
+        <DetailRow
+          label={t('weekend.venue.timeZone')}
+          value={t('common.timeZone.value', {
+            city: getZoneCity(event.venueTz),
+            offset: formatOffset(`${event.startDate}T12:00:00.000Z`, event.venueTz),
+          })}
+        />
+      </ListGroup>
+    </DetailSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  mapFrame: { height: 200, borderRadius: radii.card, overflow: 'hidden' },
+});
