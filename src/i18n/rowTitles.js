@@ -11,11 +11,6 @@ export function getLegTitle(leg) {
   return i18n.t('weekend.leg.route', { from: leg.fromText, to: leg.toText });
 }
 
-/** A member's name, or the invited address until they have accepted. */
-export function getMemberName(membership) {
-  return membership.displayName ?? membership.inviteEmail;
-}
-
 /** `Monza · 28–30 May`. */
 export function getVenueAndDates(event) {
   return [event.venueName, formatDateRange(event)].filter(Boolean).join(' · ');
