@@ -50,7 +50,7 @@ export async function getEventDetail(execute, { userId, eventId }) {
   const scopeKey = getEventScopeKey(eventId);
   const listRows = (entity, order) => selectScopeRows(execute, { scopeKey, entity, order });
   const membershipIds = new Set(teamDetail.memberships.map(({ id }) => id));
-  const assignments = await listRows('eventAssignment');
+  const assignments = await listRows('eventAssignment', 'membership_id');
   return {
     ...teamDetail,
     event,

@@ -18,7 +18,7 @@ export async function selectRow(execute, entity, entityId) {
 }
 
 /** Returns a scope's rows of one entity, ordered by the SQL expression `order`. */
-export function selectScopeRows(execute, { scopeKey, entity, order = 'entity' }) {
+export function selectScopeRows(execute, { scopeKey, entity, order }) {
   return selectRows(execute, `scope_key = ? AND entity = ? ORDER BY ${order}, entity_id`, [
     scopeKey,
     entity,

@@ -64,7 +64,7 @@ export function listTeamAssignments(execute, { teamId }) {
      AND membership_id NOT IN
        (SELECT entity_id FROM records
         WHERE scope_key = ? AND entity = 'membership' AND data ->> 'status' = 'removed')
-     ORDER BY entity_id`,
+     ORDER BY scope_key, membership_id`,
     [teamId, getTeamScopeKey(teamId)],
   );
 }

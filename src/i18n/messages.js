@@ -2,7 +2,7 @@ import { i18n } from './i18n.js';
 
 /** The user's wording for a thrown error, chosen by its `code`. */
 export function getErrorMessage(error) {
-  return i18n.t([`errors.${error.code}`, 'errors.UNKNOWN']);
+  return i18n.t([`errors.${error.code}`, 'errors.UNKNOWN'], { limit: error.limit });
 }
 
 /**

@@ -1,3 +1,4 @@
+import { assertCountLimits } from '../database/assertCountLimits.js';
 import {
   appendChanges,
   deleteChanges,
@@ -66,6 +67,7 @@ export async function queueChanges(transaction, changes) {
   }));
   await appendChanges(execute, queuedChanges);
   await rebuildRecords(transaction, queuedChanges);
+  await assertCountLimits(execute, queuedChanges);
 }
 
 /** Queues a failed change and its group again, in order, as new writes with new `changeId`s. */
