@@ -20,6 +20,8 @@ const RATE_LIMITS = {
   team: { points: 120, duration: HOUR_SECONDS },
   invite: { points: 1000, duration: DAY_SECONDS },
   account: { points: 20, duration: HOUR_SECONDS },
+  // Per membership.
+  inviteResend: { points: 3, duration: HOUR_SECONDS },
 };
 
 /** Counts in PostgreSQL, so that all instances share the limits. */

@@ -1,0 +1,41 @@
+import { queryPrepared } from '../database/queryPrepared.js';
+import { ENTITIES } from '../entities.js';
+
+/** Returns a query for the ids of the teams that `change` writes to, with its parameter $2. */
+function buildTeamQuery({ entity, entityId, operation, fields }) {
+  // A new display name changes the scope of each of the user's teams.
+  if (entity === 'user') {
+    return ["SELECT team_id FROM memberships WHERE user_id = $2 AND status = 'active'", entityId];
+  }
+  if (entity === 'team') return ['SELECT $2::uuid', entityId];
+  if (entity === 'personalBlock') return ['SELECT $2::uuid', null];
+  if (operation !== 'create') {
+    return [`SELECT team_id FROM ${ENTITIES[entity].table} WHERE id = $2`, entityId];
+  }
+  if ('teamId' in ENTITIES[entity].schemas.fields.shape) return ['SELECT $2::uuid', fields.teamId];
+  return ['SELECT team_id FROM events WHERE id = $2', fields.eventId];
+}
+
+/**
+ * Takes the user's lock and returns the outcome that `changeId` already has. For a new `changeId`
+ * it records the outcome "applied", locks the teams that `change` writes to, and returns null.
+ *
+ * @param {object} [change] Absent for a change that failed validation.
+ */
+export async function claimChange(client, changeId, change) {
+  const [teamQuery, teamParameter] = change ? buildTeamQuery(change) : ['SELECT $2::uuid', null];
+  const { rows } = await queryPrepared(
+    client,
+    `SELECT claim_change($1, ARRAY(${teamQuery})) AS outcome`,
+    [changeId, teamParameter],
+  );
+  return rows[0].outcome;
+}
+
+export async function updateChangeOutcome(client, changeId, outcome) {
+  await queryPrepared(
+    client,
+    'UPDATE change_records SET outcome = $2 WHERE user_id = get_current_user_id() AND id = $1',
+    [changeId, outcome],
+  );
+}

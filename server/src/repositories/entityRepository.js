@@ -1,0 +1,111 @@
+import { queryPrepared } from '../database/queryPrepared.js';
+import { ENTITIES } from '../entities.js';
+import { getColumnName } from './columns.js';
+
+/**
+ * @typedef {object} Write A validated change.
+ * @property {string} entity A key of ENTITIES.
+ * @property {string} entityId
+ * @property {'create' | 'update' | 'delete'} operation
+ * @property {object} fields
+ * @property {Date} updatedAt The time of the edit on the server's clock.
+ * @property {string} deviceId
+ */
+
+// Last write wins, and a device never loses to its own earlier write.
+const WINNING_WRITE_CONDITION = 'id = $1 AND (updated_at <= $2 OR updated_device_id = $3)';
+const UPDATE_TIME_ASSIGNMENT = 'updated_at = greatest(updated_at, $2), updated_device_id = $3';
+
+const listWriteParameters = ({ entityId, updatedAt, deviceId }) => [entityId, updatedAt, deviceId];
+
+const getLiveCondition = entity => ENTITIES[entity].liveCondition ?? 'true';
+
+/** Returns the values of `fieldNames` in `fields` as a JSON object with column names as keys. */
+function serializeColumns(fields, fieldNames = Object.keys(fields)) {
+  const entries = fieldNames.map(name => [getColumnName(name), fields[name]]);
+  return JSON.stringify(Object.fromEntries(entries));
+}
+
+const serializeImmutableColumns = ({ entity, fields }) =>
+  serializeColumns(fields, ENTITIES[entity].immutableFields ?? []);
+
+/** Never an upsert: a conflict with a row that the user cannot see must raise an error. */
+export async function insertRow(client, write) {
+  const columnNames = ['id', 'updated_at', 'updated_device_id'].concat(
+    Object.keys(write.fields).map(getColumnName),
+  );
+  await queryPrepared(
+    client,
+    `INSERT INTO ${ENTITIES[write.entity].table} (${columnNames.join(', ')})
+     VALUES (${columnNames.map((name, index) => `$${index + 1}`).join(', ')})`,
+    [...listWriteParameters(write), ...Object.values(write.fields)],
+  );
+}
+
+/**
+ * Returns whether a row was updated. jsonb_populate_record keeps the stored value of each absent
+ * field, so one prepared statement serves every subset of fields.
+ */
+export async function updateRow(client, write) {
+  const { table, schemas, immutableFields = [] } = ENTITIES[write.entity];
+  const columnList = Object.keys(schemas.fields.shape)
+    .filter(name => !immutableFields.includes(name))
+    .map(getColumnName)
+    .concat('updated_device_id')
+    .join(', ');
+  const { rowCount } = await queryPrepared(
+    client,
+    `UPDATE ${table} AS stored
+     SET (${columnList}) = (SELECT ${columnList} FROM jsonb_populate_record(stored, $4)),
+       updated_at = greatest(updated_at, $2)
+     WHERE ${WINNING_WRITE_CONDITION} AND ${getLiveCondition(write.entity)}
+       AND to_jsonb(stored) @> $5`,
+    [
+      ...listWriteParameters(write),
+      serializeColumns({ ...write.fields, updatedDeviceId: write.deviceId }),
+      serializeImmutableColumns(write),
+    ],
+  );
+  return rowCount === 1;
+}
+
+/** Returns whether a row was deleted. */
+export async function deleteRow(client, write) {
+  const statement =
+    write.entity === 'personalBlock'
+      ? `UPDATE personal_blocks SET deleted_at = now(), reason = NULL, ${UPDATE_TIME_ASSIGNMENT}`
+      : `DELETE FROM ${ENTITIES[write.entity].table}`;
+  const { rowCount } = await queryPrepared(
+    client,
+    `${statement} WHERE ${WINNING_WRITE_CONDITION} AND ${getLiveCondition(write.entity)}`,
+    listWriteParameters(write),
+  );
+  return rowCount === 1;
+}
+
+/**
+ * Compares `write` with its row. Returns undefined unless the user may edit that row: the locking
+ * clause applies the table's update policy.
+ *
+ * @returns {Promise<{ isLive, hasSameImmutableFields, hasSameFields } | undefined>}
+ */
+export async function compareEditableRow(client, write) {
+  const { rows } = await queryPrepared(
+    client,
+    `SELECT ${getLiveCondition(write.entity)} AS "isLive",
+       to_jsonb(stored) @> $3 AS "hasSameImmutableFields",
+       to_jsonb(stored) = to_jsonb(jsonb_populate_record(stored, $2)) AS "hasSameFields"
+     FROM ${ENTITIES[write.entity].table} AS stored WHERE id = $1 FOR KEY SHARE`,
+    [write.entityId, serializeColumns(write.fields), serializeImmutableColumns(write)],
+  );
+  return rows[0];
+}
+
+/** Returns whether the row exists, whether or not the user can see it. */
+export async function hasRow(client, { entity, entityId }) {
+  const { rows } = await queryPrepared(client, 'SELECT has_row($1, $2) AS "hasRow"', [
+    ENTITIES[entity].table,
+    entityId,
+  ]);
+  return rows[0].hasRow;
+}

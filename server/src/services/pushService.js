@@ -1,0 +1,97 @@
+import { withUserTransaction } from '../database/transactions.js';
+import { ApiError } from '../errors.js';
+import { claimChange, updateChangeOutcome } from '../repositories/changeRepository.js';
+import {
+  compareEditableRow,
+  deleteRow,
+  hasRow,
+  insertRow,
+  updateRow,
+} from '../repositories/entityRepository.js';
+import { idSchema } from '../schemas/primitives.js';
+import {
+  APPLIED,
+  FORBIDDEN,
+  NOT_FOUND,
+  SUPERSEDED,
+  createRejection,
+  getErrorOutcome,
+} from './changeOutcomes.js';
+import { enqueueInviteMail } from './inviteService.js';
+import { parseChange } from './parseChange.js';
+
+const isInvite = write => write?.entity === 'membership' && write.operation === 'create';
+
+const isDeletion = write => write.operation === 'delete' || write.fields.status === 'removed';
+
+/** Returns the outcome of an update or delete that matched no row. */
+async function getUnmatchedOutcome(client, write) {
+  const row = await compareEditableRow(client, write);
+  const isForbidden = row ? !row.hasSameImmutableFields : await hasRow(client, write);
+  if (isForbidden) return FORBIDDEN;
+  if (!row?.isLive) return isDeletion(write) ? APPLIED : NOT_FOUND;
+  // Nothing is lost when the later write stored the same values.
+  return write.operation === 'update' && row.hasSameFields ? APPLIED : SUPERSEDED;
+}
+
+async function executeWrite(client, write) {
+  if (write.operation === 'create') {
+    await insertRow(client, write);
+    return APPLIED;
+  }
+  const writeRow = write.operation === 'update' ? updateRow : deleteRow;
+  return (await writeRow(client, write)) ? APPLIED : getUnmatchedOutcome(client, write);
+}
+
+/** The savepoint keeps the transaction usable after a refusal, so that it can be recorded. */
+async function applyWrite(client, write) {
+  await client.query('SAVEPOINT change');
+  try {
+    return await executeWrite(client, write);
+  } catch (error) {
+    const outcome = getErrorOutcome(error);
+    if (!outcome) throw error;
+    await client.query('ROLLBACK TO SAVEPOINT change');
+    return outcome;
+  }
+}
+
+/** Counts one invite mail, and returns a rejection past the user's limit. */
+async function consumeInviteLimit({ rateLimiter }, userId) {
+  try {
+    await rateLimiter.consume('invite', userId);
+    return undefined;
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    return createRejection(error.code, error.message);
+  }
+}
+
+async function pushChange(context, push, input) {
+  const { write, rejection: inputRejection } = parseChange(input, push);
+  // Without a valid changeId there is no key under which to record the outcome.
+  if (!idSchema.safeParse(input.changeId).success) return inputRejection;
+  // Before the transaction: the limiter needs a pool connection of its own.
+  const rejection = isInvite(write)
+    ? await consumeInviteLimit(context, push.userId)
+    : inputRejection;
+
+  return withUserTransaction(context.pool, push.userId, async client => {
+    const firstOutcome = await claimChange(client, input.changeId, write);
+    if (firstOutcome) return firstOutcome;
+    const outcome = rejection ?? (await applyWrite(client, write));
+    if (outcome !== APPLIED) await updateChangeOutcome(client, input.changeId, outcome);
+    else if (isInvite(write)) await enqueueInviteMail(context, client, write.entityId);
+    return outcome;
+  });
+}
+
+/** Applies the changes in order, one transaction each: a batch would deadlock on parent rows. */
+export async function pushChanges(context, userId, { deviceId, sentAt, changes }) {
+  const push = { userId, deviceId, sentAt, receivedAtMs: Date.now() };
+  const results = [];
+  for (const input of changes) {
+    results.push({ changeId: input.changeId, ...(await pushChange(context, push, input)) });
+  }
+  return { results };
+}
