@@ -117,7 +117,8 @@ export function formatTabTime(instant, options) {
 
 /** The offsets of `timeZone` during the venue date `date`: two on the day that its clocks change. */
 export function listDayOffsets(date, { venueTz, timeZone }) {
-  const noon = getWallTimeInstants(date, '12:00', venueTz)[0];
-  const instants = [addMinutes(noon, -12 * 60), addMinutes(noon, 12 * 60 - 1)];
-  return [...new Set(instants.map(instant => formatOffset(instant, timeZone)))];
+  // Some zones change their clocks at midnight, which then does not exist.
+  const [firstInstant] = ['00:00', '01:00'].flatMap(time => getWallTimeInstants(date, time, venueTz));
+  const lastInstant = ['22:59', '23:59'].flatMap(time => getWallTimeInstants(date, time, venueTz)).pop();
+  return [...new Set([firstInstant, lastInstant].map(instant => formatOffset(instant, timeZone)))];
 }
