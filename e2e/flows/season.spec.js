@@ -10,7 +10,10 @@ async function joinTeam(createAccount, crew, teamFields) {
   return { manager, team, membership };
 }
 
-test('acceptance check 1: a new account sees the empty state', async ({ createAccount, openPhone }) => {
+test('acceptance check 1: a new account sees the empty state', async ({
+  createAccount,
+  openPhone,
+}) => {
   const { page } = await openPhone(await createAccount());
 
   await expect(page.getByText('No events yet')).toBeVisible();
@@ -25,16 +28,23 @@ test('acceptance check 4: events of two teams are listed by date in their colour
   const crew = await createAccount();
   const vela = await joinTeam(createAccount, crew, { name: 'Corsa Vela', colour: '#0D9488' });
   const nord = await joinTeam(createAccount, crew, { name: 'Nordlicht', colour: '#DC2626' });
-  const misano = { name: 'GT Sprint', venueName: 'Misano', startDate: '2027-05-14', endDate: '2027-05-16' };
+  const misano = {
+    name: 'GT Sprint',
+    venueName: 'Misano',
+    startDate: '2027-05-14',
+    endDate: '2027-05-16',
+  };
   await vela.manager.createTeamEvent(vela.team, misano, [vela.membership]);
   await nord.manager.createTeamEvent(nord.team, {}, [nord.membership]);
 
   const { page } = await openPhone(crew, { now: TEN_DAYS_BEFORE_SPA });
 
-  await expect.poll(() => listTextsInVisualOrder(getSeasonRow(page, /May/))).toEqual([
-    '6 Hours of Spa Spa-Francorchamps · 7–9 May in 10 d',
-    'GT Sprint Misano · 14–16 May in 17 d',
-  ]);
+  await expect
+    .poll(() => listTextsInVisualOrder(getSeasonRow(page, /May/)))
+    .toEqual([
+      '6 Hours of Spa Spa-Francorchamps · 7–9 May in 10 d',
+      'GT Sprint Misano · 14–16 May in 17 d',
+    ]);
   const getColourBar = name => page.getByRole('img', { name });
   await expect(getColourBar('Nordlicht')).toHaveCSS('background-color', 'rgb(220, 38, 38)');
   await expect(getColourBar('Corsa Vela')).toHaveCSS('background-color', 'rgb(13, 148, 136)');
@@ -77,7 +87,10 @@ test('the countdown uses the new date after a flight from London to Melbourne', 
 }) => {
   const account = await createAccount();
   await account.create('event');
-  const phone = await openPhone(account, { now: '2027-04-27T20:00:00.000Z', timeZone: 'Europe/London' });
+  const phone = await openPhone(account, {
+    now: '2027-04-27T20:00:00.000Z',
+    timeZone: 'Europe/London',
+  });
   const row = getSeasonRow(phone.page, '6 Hours of Spa');
   await expect(row).toContainText('in 10 d');
 

@@ -42,12 +42,14 @@ test('acceptance check 7: the weekend merges its items and shows the hotel', asy
 
   const { page } = await openWeekend(openPhone, crew, { timeZone: 'America/Los_Angeles' });
 
-  await expect.poll(() => listTextsInVisualOrder(getTimelineRows(page))).toEqual([
-    '10:00 11:00 Free Practice On track · 1 h Now',
-    '11:30 Pit stop practice Garage 14 You',
-    '12:30 Lunch Team hospitality',
-    '14:00 14:30 Qualifying On track · 30 min',
-  ]);
+  await expect
+    .poll(() => listTextsInVisualOrder(getTimelineRows(page)))
+    .toEqual([
+      '10:00 11:00 Free Practice On track · 1 h Now',
+      '11:30 Pit stop practice Garage 14 You',
+      '12:30 Lunch Team hospitality',
+      '14:00 14:30 Qualifying On track · 30 min',
+    ]);
   await expect(page.getByRole('button', { name: 'Hôtel des Sources' })).toContainText(
     'In Thu 6 · out Sun 9',
   );
@@ -104,7 +106,9 @@ test('a 24-hour race shows as running on both days as the night passes', async (
   await expect(page.getByRole('timer')).toHaveText('01:38');
   await expect(getTimelineRows(page)).toHaveAccessibleName('until 16:00 Race On track · 24 h Now');
   await page.getByRole('tab', { name: 'Sat 8' }).click();
-  await expect(getTimelineRows(page)).toHaveAccessibleName('16:00 16:00 +1 Race On track · 24 h Now');
+  await expect(getTimelineRows(page)).toHaveAccessibleName(
+    '16:00 16:00 +1 Race On track · 24 h Now',
+  );
 });
 
 test('a moved session stays marked across a restart until it is dismissed', async ({

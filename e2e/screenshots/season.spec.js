@@ -1,7 +1,8 @@
 import { DEMO_NOW, expect, test } from '../support/fixtures';
 import { getSeasonRow } from '../support/locators';
 
-const LONG_NAME = 'Intercontinental Endurance Challenge presented by Nordlicht Energy, round twelve';
+const LONG_NAME =
+  'Intercontinental Endurance Challenge presented by Nordlicht Energy, round twelve';
 
 test('season during a live weekend', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.freelancer, { now: DEMO_NOW });

@@ -1,7 +1,8 @@
 import { DEMO_NOW, expect, test } from '../support/fixtures';
 import { getSeasonRow, getTimelineRows } from '../support/locators';
 
-const LONG_TEXT = 'Intercontinental Endurance Challenge presented by Nordlicht Energy, round twelve';
+const LONG_TEXT =
+  'Intercontinental Endurance Challenge presented by Nordlicht Energy, round twelve';
 
 async function openWeekend(openPhone, account, eventName = '6 Hours of Spa') {
   const phone = await openPhone(account, { now: DEMO_NOW });

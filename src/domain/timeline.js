@@ -118,7 +118,11 @@ export function formatTabTime(instant, options) {
 /** The offsets of `timeZone` during the venue date `date`: two on the day that its clocks change. */
 export function listDayOffsets(date, { venueTz, timeZone }) {
   // Some zones change their clocks at midnight, which then does not exist.
-  const [firstInstant] = ['00:00', '01:00'].flatMap(time => getWallTimeInstants(date, time, venueTz));
-  const lastInstant = ['22:59', '23:59'].flatMap(time => getWallTimeInstants(date, time, venueTz)).pop();
+  const [firstInstant] = ['00:00', '01:00'].flatMap(time =>
+    getWallTimeInstants(date, time, venueTz),
+  );
+  const lastInstant = ['22:59', '23:59']
+    .flatMap(time => getWallTimeInstants(date, time, venueTz))
+    .pop();
   return [...new Set([firstInstant, lastInstant].map(instant => formatOffset(instant, timeZone)))];
 }

@@ -53,7 +53,12 @@ describe('buildTimeline', () => {
 describe('days', () => {
   it('adds a tab for a date outside the event that has an item', () => {
     const items = buildItems({ meals: [buildRow('dinner', '05T18:00')] });
-    expect(listDayTabs(SPA, items)).toEqual(['2027-05-05', '2027-05-07', '2027-05-08', '2027-05-09']);
+    expect(listDayTabs(SPA, items)).toEqual([
+      '2027-05-05',
+      '2027-05-07',
+      '2027-05-08',
+      '2027-05-09',
+    ]);
   });
 
   it.each([
