@@ -18,9 +18,17 @@ const SLIDE_DURATION_MS = 180;
 /**
  * A bottom sheet over a scrim, as the root of a sheet route. It is as tall as its content, which
  * scrolls between the title and the `footer`. With `isScrollable={false}` it takes the full height
- * and `children` bring their own list.
+ * and `children` bring their own list. A new `contentKey` mounts the content afresh, from the top.
  */
-export function Sheet({ eyebrow, title, footer, isScrollable = true, onClose, children }) {
+export function Sheet({
+  eyebrow,
+  title,
+  footer,
+  isScrollable = true,
+  contentKey,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -61,7 +69,9 @@ export function Sheet({ eyebrow, title, footer, isScrollable = true, onClose, ch
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
         {isScrollable ? (
-          <ContentScrollView bottomInset={footer ? 0 : insets.bottom}>{children}</ContentScrollView>
+          <ContentScrollView key={contentKey} bottomInset={footer ? 0 : insets.bottom}>
+            {children}
+          </ContentScrollView>
         ) : (
           <View style={styles.fullHeight}>{children}</View>
         )}

@@ -25,3 +25,12 @@ export function createUnassignmentChanges({ event, assignments }, membershipIds)
     .filter(row => row.eventId === event.id && removedIds.has(row.membershipId))
     .map(row => ({ entity: 'eventAssignment', operation: 'delete', entityId: row.id }));
 }
+
+/**
+ * The assignments for members whom an edit adds to a room or an item. Those in `previousIds` stay
+ * off the event if a manager took them off it.
+ */
+export function createNewcomerAssignments(eventDetail, membershipIds = [], previousIds = []) {
+  const newcomerIds = membershipIds.filter(id => !previousIds.includes(id));
+  return createAssignmentChanges(eventDetail, newcomerIds);
+}

@@ -19,7 +19,11 @@ import {
  * @property {boolean} isRemoved Deleted, and shown until the user acknowledges that.
  */
 
-const ROWS_KEY_BY_ENTITY = { session: 'sessions', scheduleItem: 'scheduleItems', meal: 'meals' };
+export const ROWS_KEY_BY_ENTITY = {
+  session: 'sessions',
+  scheduleItem: 'scheduleItems',
+  meal: 'meals',
+};
 
 function createItem(entity, row, { venueTz, membershipId, change }) {
   const assigneeIds = row.assigneeIds ?? [];

@@ -12,6 +12,11 @@ export const SCREEN_ROUTES = {
   EventDetail: () => require('../screens/EventDetailScreen').EventDetailScreen,
 
   // Event planning
+  EventOverview: () => require('../screens/EventOverviewScreen').EventOverviewScreen,
+  EventItems: () => require('../screens/EventItemsScreen').EventItemsScreen,
+  EventHotels: () => require('../screens/EventHotelsScreen').EventHotelsScreen,
+  EventTravel: () => require('../screens/EventTravelScreen').EventTravelScreen,
+  EventVehicles: () => require('../screens/EventVehiclesScreen').EventVehiclesScreen,
 
   // Timetable tools
 
@@ -31,6 +36,10 @@ export const SHEET_ROUTES = {
   // Personal planning
 
   // Event planning
+  EventEditor: () => require('../screens/EventEditorScreen').EventEditorScreen,
+  EventCrew: () => require('../screens/EventCrewScreen').EventCrewScreen,
+  ItemEditor: () => require('../screens/ItemEditorScreen').ItemEditorScreen,
+  HotelEditor: () => require('../screens/HotelEditorScreen').HotelEditorScreen,
 
   // Timetable tools
 

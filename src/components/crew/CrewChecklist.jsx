@@ -32,6 +32,7 @@ export function CrewChecklist({
   getRemark,
   selectedIds,
   onChange,
+  footer,
 }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
@@ -91,6 +92,7 @@ export function CrewChecklist({
         renderItem={renderMember}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
+        ListFooterComponent={footer}
         ListEmptyComponent={
           <Text color="textMuted" style={styles.noResults}>
             {t('event.crew.noResults')}

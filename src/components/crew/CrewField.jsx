@@ -12,17 +12,19 @@ import { formatMemberNames } from './formatMemberNames';
 
 /**
  * Binds the form value `name`, an array of membership ids. The event's crew are listed first. The
- * rest of the team can be picked too, so the editor must also save `createAssignmentChanges`.
+ * rest of the team can be picked too, so the editor must also assign them to the event.
  * Busy marks cover `dateRange`, or else the event's dates.
  */
 export function CrewField({ name, eventDetail, dateRange, getRemark, ...pickerProps }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ name });
+  const { field, fieldState, formState } = useController({ name });
   const [isPicking, setIsPicking] = useState(false);
   const crew = listEventCrew(eventDetail);
   const crewIds = new Set(crew.map(({ id }) => id));
   const others = listCurrentMembers(eventDetail.memberships).filter(({ id }) => !crewIds.has(id));
-  const addedNames = formatMemberNames(others, field.value);
+  const storedIds = formState.defaultValues[name];
+  const newIds = field.value.filter(id => !storedIds.includes(id));
+  const addedNames = formatMemberNames(others, newIds);
   const closePicker = () => setIsPicking(false);
 
   return (

@@ -1,0 +1,25 @@
+import { useSaveChanges } from '../hooks/useSaveChanges';
+import { useServices } from '../hooks/useServices';
+import { getErrorMessage } from '../i18n/messages';
+import { showToast } from './Toast';
+
+/**
+ * Saves from a button or a tick outside an editor, where a toast has to report the failure.
+ *
+ * @returns {(changes: object[]) => Promise<boolean>} Resolves to whether `changes` were saved.
+ */
+export function useImmediateSave() {
+  const saveChanges = useSaveChanges();
+  const { haptics } = useServices();
+
+  return async function saveImmediately(changes) {
+    try {
+      await saveChanges(changes);
+      haptics.notifySuccess();
+      return true;
+    } catch (error) {
+      showToast({ isError: true, message: getErrorMessage(error) });
+      return false;
+    }
+  };
+}
