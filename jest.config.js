@@ -29,8 +29,14 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: [
         `<rootDir>/src/${NODE_TEST_DIRECTORIES}/**/*.test.js`,
-        '<rootDir>/dev/**/*.test.js',
+        '<rootDir>/dev/{fakes,demo}/**/*.test.js',
       ],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'contract',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/dev/contract/*.test.js'],
     },
     {
       ...sharedConfig,

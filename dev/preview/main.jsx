@@ -1,3 +1,4 @@
+import '@fontsource-variable/inter';
 import './preview.css';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';

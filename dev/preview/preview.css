@@ -1,5 +1,3 @@
-@import '@fontsource-variable/inter';
-
 /* Inter stands in for the phone's system font. */
 * {
   font-family: 'Inter Variable', sans-serif !important;

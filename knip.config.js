@@ -1,0 +1,11 @@
+module.exports = {
+  entry: [
+    'dev/preview/main.jsx',
+    '*.test.{js,jsx}',
+    '{dev,src}/**/*.test.{js,jsx}',
+    'e2e/**/*.spec.js',
+  ],
+  project: ['*.{js,jsx,mjs}', '{bench,dev,e2e,scripts,src}/**/*.{js,jsx,mjs,cjs}'],
+  // The generator exports every OpenAPI component, whether or not the app uses it.
+  ignoreIssues: { 'src/api/generated/**': ['exports'] },
+};
