@@ -48,6 +48,15 @@ export function listWaitingChangesInScopes(execute, scopeKeys) {
   ]);
 }
 
+/** Returns the waiting changes whose row a pull has replaced or deleted, snapshot included. */
+export function listChangesToReapply(execute) {
+  return selectChanges(
+    execute,
+    `status = 'waiting' AND NOT EXISTS (SELECT 1 FROM server_snapshots
+       WHERE entity = outbox.entity AND entity_id = outbox.entity_id)`,
+  );
+}
+
 export function listWaitingChangesForRecords(execute, recordKeys) {
   return selectChanges(execute, `status = 'waiting' AND ${MATCHES_RECORD_KEYS}`, [
     serializeRecordKeys(recordKeys),

@@ -82,6 +82,14 @@ export async function replaceRecords(execute, records) {
   );
 }
 
+/** Deletes the snapshot of each row that a pull delivered in another scope than the snapshot's. */
+export function deleteOutdatedSnapshots(execute) {
+  return execute(
+    `DELETE FROM server_snapshots AS snapshot WHERE EXISTS (SELECT 1 FROM records
+       WHERE entity = snapshot.entity AND entity_id = snapshot.entity_id AND NOT is_queued)`,
+  );
+}
+
 export async function deleteRecordsInScopes(execute, scopeKeys) {
   const params = [JSON.stringify(scopeKeys)];
   await execute(`DELETE FROM records WHERE scope_key ${IN_LIST}`, params);

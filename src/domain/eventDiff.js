@@ -16,7 +16,9 @@ function isRelevantToMember(entity, row, membershipId) {
   }
   switch (entity) {
     case 'scheduleItem':
-      return row.assigneeIds.length === 0 || row.assigneeIds.includes(membershipId);
+      return row.assigneeIds.length === 0
+        ? !row.needsAssignee
+        : row.assigneeIds.includes(membershipId);
     case 'hotel':
       return row.isWholeCrew || row.memberIds.includes(membershipId);
     case 'travelLeg':

@@ -42,6 +42,10 @@ test('reports a whole-crew item that was narrowed to others', () => {
   expect(compareItems({}, { assigneeIds: ['other'] }).kind).toBe('unassigned');
 });
 
+test('ignores an item whose last assignee left the team', () => {
+  expect(compareItems({ assigneeIds: ['other'] }, { needsAssignee: true })).toBeNull();
+});
+
 test.each([
   ['2027-05-10T06:59:00.000Z', true],
   ['2027-05-10T07:00:00.000Z', false],

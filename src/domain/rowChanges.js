@@ -11,7 +11,14 @@ const CREATE_DEFAULTS = {
     publishedAt: null,
   },
   session: { location: '', note: '', isTimeConfirmed: true },
-  scheduleItem: { endsAt: null, location: '', note: '', assigneeIds: [], isTimeConfirmed: true },
+  scheduleItem: {
+    endsAt: null,
+    location: '',
+    note: '',
+    assigneeIds: [],
+    needsAssignee: false,
+    isTimeConfirmed: true,
+  },
   meal: { location: '', note: '' },
   hotel: { address: '', note: '', memberIds: [] },
   travelLeg: {

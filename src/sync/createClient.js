@@ -7,7 +7,7 @@ import { createTeamActions, flushOutbox } from './createTeamActions.js';
  * called or a scheduler runs (`startScheduler`).
  */
 export function createClient({ services }) {
-  const publicApi = createApiClient(services);
+  let publicApi = null;
   const manager = createAccountManager(services);
   const getAccount = () => manager.state.getState().account;
   const createPost = path => body => publicApi.sendRequest(`POST ${path}`, { body });
@@ -50,8 +50,11 @@ export function createClient({ services }) {
     state: manager.state,
     /** Returns the signed-in user's account (see `openAccount`), or null. */
     getAccount,
-    /** Restores the stored sign-in and opens its database. Makes no request. */
-    start: manager.restoreAccount,
+    /** Restores the stored sign-in and opens its database, without a request. Call it first. */
+    start() {
+      publicApi = createApiClient(services);
+      return manager.restoreAccount();
+    },
     authActions: {
       signIn: createSignIn('/auth/login'),
       verifyEmail: createSignIn('/auth/verify'),
@@ -67,7 +70,7 @@ export function createClient({ services }) {
     exportAccount,
     /** Cancels the pending requests and closes the database; nothing is erased. */
     close() {
-      publicApi.close();
+      publicApi?.close();
       return manager.closeAccount();
     },
   };

@@ -18,6 +18,13 @@ function isBatchFailure(error) {
   return error.isTimeout || error.status >= 500 || [400, 413, 422].includes(error.status);
 }
 
+/** A change that has failed alone is sent alone, so that it cannot fail others with it. */
+function takeBatch(queue, batchSize) {
+  const batch = queue.slice(0, batchSize);
+  const failingIndex = batch.findIndex(change => change.attemptCount > 0);
+  return failingIndex === -1 ? batch : batch.slice(0, Math.max(failingIndex, 1));
+}
+
 async function recordFailedAttempt(transaction, change) {
   await incrementAttemptCount(transaction.execute, change.changeId);
   transaction.reportRecords([{ entity: 'outboxEntry', scopeKey: change.scopeKey }]);
@@ -71,7 +78,7 @@ export function createPusher({ store, api, getNow, onFailedChanges }) {
     const singleFailures = [];
     let queue = initialQueue;
     while (queue.length > 0 && singleFailures.length < MAX_SINGLE_FAILURE_COUNT) {
-      const batch = queue.slice(0, batchSize);
+      const batch = takeBatch(queue, batchSize);
       try {
         failedChanges.push(...(await pushBatch(deviceId, batch)));
         queue = queue.slice(batch.length);

@@ -1,7 +1,7 @@
 import { deleteChangeMarksInScopes } from '../database/changeMarkRepository.js';
 import {
+  listChangesToReapply,
   listWaitingChangesForRecords,
-  listWaitingChangesInScopes,
 } from '../database/outboxRepository.js';
 import {
   deleteRecordsInScopes,
@@ -10,7 +10,7 @@ import {
 } from '../database/recordRepository.js';
 import { deleteScopeVersions } from '../database/syncStateRepository.js';
 import { applyChange } from '../domain/rowChanges.js';
-import { getRecordKey } from '../domain/scopes.js';
+import { getRecordKey, getRowScopeKey } from '../domain/scopes.js';
 
 /**
  * Recomputes the rows that `changes` name as their last server state plus their waiting changes.
@@ -19,17 +19,18 @@ import { getRecordKey } from '../domain/scopes.js';
  * @param {import('./createAccountStore.js').Transaction} transaction
  * @param {object[]} changes
  * @param {object[]} appliedChanges Accepted by the server, so they become part of its state.
+ * @returns {Promise<string[]>} The scopes involved; an update can move a leg to another event.
  */
 export async function rebuildRecords(transaction, changes, appliedChanges = []) {
   if (changes.length === 0) {
-    return;
+    return [];
   }
   const { execute, userId } = transaction;
   const serverRecords = await getServerRecords(execute, changes);
   const records = new Map(
-    changes.map(({ entity, entityId, scopeKey }) => {
-      const key = getRecordKey({ entity, entityId });
-      const row = serverRecords.get(key)?.row ?? null;
+    changes.map(change => {
+      const key = getRecordKey(change);
+      const { entity, entityId, scopeKey, row = null } = serverRecords.get(key) ?? change;
       return [key, { entity, entityId, scopeKey, row, serverRow: row, isQueued: false }];
     }),
   );
@@ -37,6 +38,9 @@ export async function rebuildRecords(transaction, changes, appliedChanges = []) 
     const record = records.get(getRecordKey(change));
     record.serverRow = applyChange(record.serverRow, change, userId);
     record.row = record.serverRow;
+    if (record.serverRow) {
+      record.scopeKey = getRowScopeKey(record.entity, record.serverRow);
+    }
   }
   for (const change of await listWaitingChangesForRecords(execute, changes)) {
     const record = records.get(getRecordKey(change));
@@ -44,7 +48,10 @@ export async function rebuildRecords(transaction, changes, appliedChanges = []) 
     record.isQueued = true;
   }
   await replaceRecords(execute, [...records.values()]);
-  transaction.reportRecords(changes);
+
+  const involvedRecords = [...changes, ...serverRecords.values(), ...records.values()];
+  transaction.reportRecords(involvedRecords);
+  return involvedRecords.map(record => record.scopeKey);
 }
 
 /** Deletes scopes and all that derives from them. A row with a waiting create survives. */
@@ -56,6 +63,6 @@ export async function deleteScopes(transaction, scopeKeys) {
   await deleteRecordsInScopes(execute, scopeKeys);
   await deleteChangeMarksInScopes(execute, scopeKeys);
   await deleteScopeVersions(execute, scopeKeys);
-  await rebuildRecords(transaction, await listWaitingChangesInScopes(execute, scopeKeys));
+  await rebuildRecords(transaction, await listChangesToReapply(execute));
   transaction.reportScopes(scopeKeys);
 }

@@ -1,5 +1,9 @@
-import { listWaitingChangesInScopes } from '../database/outboxRepository.js';
-import { deleteRecordsInScopes, insertRecords } from '../database/recordRepository.js';
+import { listChangesToReapply } from '../database/outboxRepository.js';
+import {
+  deleteOutdatedSnapshots,
+  deleteRecordsInScopes,
+  insertRecords,
+} from '../database/recordRepository.js';
 import {
   getScopeVersions,
   setScopeVersions,
@@ -28,12 +32,12 @@ async function replaceScopes(transaction, scopes) {
   const { execute } = transaction;
   const scopeKeys = scopes.map(scope => scope.key);
   const records = scopes.flatMap(listScopeRecords);
-  const waitingChanges = await listWaitingChangesInScopes(execute, scopeKeys);
-  await updateChangeMarks(transaction, records, waitingChanges);
+  await updateChangeMarks(transaction, records);
   await deleteRecordsInScopes(execute, scopeKeys);
   await insertRecords(execute, records);
+  await deleteOutdatedSnapshots(execute);
   await setScopeVersions(execute, scopes);
-  await rebuildRecords(transaction, waitingChanges);
+  await rebuildRecords(transaction, await listChangesToReapply(execute));
   transaction.reportScopes(scopeKeys);
 }
 

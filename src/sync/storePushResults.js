@@ -55,7 +55,11 @@ export async function storePushResults(transaction, sentChanges, results) {
     answeredChanges.filter(change => change.status !== 'applied'),
   );
   await updateChangeOutcomes(execute, failedChanges);
-  await rebuildRecords(transaction, [...appliedChanges, ...failedChanges], appliedChanges);
+  const scopeKeys = await rebuildRecords(
+    transaction,
+    [...appliedChanges, ...failedChanges],
+    appliedChanges,
+  );
 
   const markedChanges = appliedChanges.filter(isReplacingMark);
   await deleteChangeMarks(execute, markedChanges);
@@ -63,10 +67,7 @@ export async function storePushResults(transaction, sentChanges, results) {
     markedChanges.map(({ scopeKey }) => ({ entity: 'changeMark', scopeKey })),
   );
 
-  await clearScopeVersions(
-    execute,
-    sentChanges.map(change => change.scopeKey),
-  );
+  await clearScopeVersions(execute, [...sentChanges.map(change => change.scopeKey), ...scopeKeys]);
   await deleteScopes(
     transaction,
     appliedChanges

@@ -3,6 +3,7 @@ import {
   insertChangeMarks,
   listChangeMarks,
 } from '../database/changeMarkRepository.js';
+import { listWaitingChangesInScopes } from '../database/outboxRepository.js';
 import { getServerRecordsInScopes } from '../database/recordRepository.js';
 import { getOwnMemberships } from '../database/teamQueries.js';
 import { computeEventDiff, isUpcoming, TRACKED_FIELDS } from '../domain/eventDiff.js';
@@ -46,7 +47,7 @@ function getComparableEvents(pulledEvents, storedRecords) {
  * Updates the change marks of the pulled team events. Call it before `pulledRecords` replace the
  * stored ones. A mark's `previous` stays the acknowledged row however often the row changes.
  */
-export async function updateChangeMarks(transaction, pulledRecords, waitingChanges) {
+export async function updateChangeMarks(transaction, pulledRecords) {
   const { execute, userId, now } = transaction;
   const pulledEvents = pulledRecords.filter(({ entity, row }) => entity === 'event' && row.teamId);
   if (pulledEvents.length === 0) {
@@ -66,7 +67,7 @@ export async function updateChangeMarks(transaction, pulledRecords, waitingChang
     ...[...storedRecords].map(([key, record]) => [key, record.row]),
     ...[...storedMarks].map(([key, mark]) => [key, mark.previous]),
   ]);
-  for (const change of waitingChanges) {
+  for (const change of await listWaitingChangesInScopes(execute, scopeKeys)) {
     const key = getRecordKey(change);
     const current = currentRecords.get(key)?.row ?? null;
     previousRows.set(key, includeOwnChange(previousRows.get(key) ?? null, current, change, userId));

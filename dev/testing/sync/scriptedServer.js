@@ -63,7 +63,7 @@ export function createScriptedServer({ email = 'alex@gridcall.test' } = {}) {
     const manifest = Object.fromEntries(scopes.map(({ key, version }) => [key, version]));
     const response = { pulledAt: SERVER_TIME, manifestHash: getHash(manifest) };
     if (query.manifestHash === response.manifestHash) {
-      return response;
+      return { ...response, scopes: [] };
     }
     const keys = (query.scopes ?? 'user').split(',');
     return { ...response, manifest, scopes: scopes.filter(({ key }) => keys.includes(key)) };
