@@ -99,7 +99,11 @@ export function getEventMove(values, { initialValues, event }) {
 /** @returns {{ changes: object[], adjustedCount: number }} As `moveEventRows`, with the event. */
 export function getEventUpdate(values, { initialValues, eventDetail }) {
   const { event } = eventDetail;
-  const fields = pickChangedFields(getEventFields(values), getEventFields(initialValues));
+  const { venueLat, venueLng, ...otherFields } = getEventFields(values);
+  const fields = {
+    ...pickChangedFields(otherFields, initialValues),
+    ...(values.pinText !== initialValues.pinText && { venueLat, venueLng }),
+  };
   const { dayCount, timeZone } = getEventMove(values, { initialValues, event });
   const move = {
     dayCount: values.shouldMoveItems ? dayCount : 0,
