@@ -11,6 +11,8 @@ const PATTERN_BY_STYLE = {
   day: 'd',
   weekday: 'EEE',
   weekdayInitial: 'EEEEE',
+  shortMonth: 'MMM',
+  shortMonthYear: 'MMM yyyy',
   month: 'MMMM',
   monthYear: 'MMMM yyyy',
 };

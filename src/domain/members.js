@@ -1,5 +1,8 @@
 import { normalizeSearchText } from './text.js';
 
+/** A list gets a search field from this length on. */
+export const MIN_SEARCHABLE_COUNT = 8;
+
 /** An invitee has no name until they accept, so their address stands in for it. */
 export function getMemberName(member) {
   return member.displayName ?? member.inviteEmail ?? '';
@@ -37,17 +40,6 @@ export function searchMembers(members, query) {
     const text = normalizeSearchText([displayName, inviteEmail, jobTitle].join(' '));
     return words.every(word => text.includes(word));
   });
-}
-
-/** The distinct job titles of `members`, the most frequent first. */
-export function listJobTitles(members) {
-  const countByTitle = new Map();
-  for (const { jobTitle } of members.filter(member => member.jobTitle)) {
-    countByTitle.set(jobTitle, (countByTitle.get(jobTitle) ?? 0) + 1);
-  }
-  return [...countByTitle.keys()].sort(
-    (first, second) => countByTitle.get(second) - countByTitle.get(first),
-  );
 }
 
 /** An invited manager does not count: they may never accept. */

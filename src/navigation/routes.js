@@ -21,6 +21,8 @@ export const SCREEN_ROUTES = {
   // Timetable tools
 
   // Teams
+  Team: () => require('../screens/TeamScreen').TeamScreen,
+  TeamSettings: () => require('../screens/TeamSettingsScreen').TeamSettingsScreen,
 
   // Settings
 };
@@ -44,6 +46,11 @@ export const SHEET_ROUTES = {
   // Timetable tools
 
   // Teams
+  JoinTeam: () => require('../screens/JoinTeamScreen').JoinTeamScreen,
+  TeamEditor: () => require('../screens/TeamEditorScreen').TeamEditorScreen,
+  InviteEditor: () => require('../screens/InviteEditorScreen').InviteEditorScreen,
+  MemberEditor: () => require('../screens/MemberEditorScreen').MemberEditorScreen,
+  VehicleEditor: () => require('../screens/VehicleEditorScreen').VehicleEditorScreen,
 
   // Settings
 };

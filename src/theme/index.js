@@ -1,4 +1,5 @@
 export { TEAM_COLOR_OPTIONS } from './colors.js';
+export { getReadableTextColor } from './teamColors.js';
 export {
   createStyleHook,
   ThemeProvider,

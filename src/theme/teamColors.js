@@ -6,6 +6,12 @@ const MIN_MARK_CONTRAST = 2.8;
 const MIN_TEXT_CONTRAST = 4.5;
 const GLOW_MIX_RATIO = 0.4;
 
+/** White where it has enough contrast on `fillColor`, and otherwise black. */
+export function getReadableTextColor(fillColor) {
+  const isWhiteReadable = getContrastRatio(fillColor, palettes.hero.text) >= MIN_TEXT_CONTRAST;
+  return isWhiteReadable ? palettes.hero.text : BLACK;
+}
+
 /**
  * Shades of a team's colour that stay visible when the team picks white, yellow or black.
  *
@@ -28,12 +34,10 @@ export function getTeamColors(teamColour, scheme) {
     targetColor: text,
     minContrast: MIN_TEXT_CONTRAST,
   });
-  const isWhiteReadable = getContrastRatio(mark, palettes.hero.text) >= MIN_TEXT_CONTRAST;
-  const onMark = isWhiteReadable ? palettes.hero.text : BLACK;
   const glow = ensureContrast(mixColors(baseColor, palettes.light.hero, GLOW_MIX_RATIO), {
     backgroundColor: palettes.hero.textMuted,
     targetColor: palettes.light.hero,
     minContrast: MIN_TEXT_CONTRAST,
   });
-  return { mark, onMark, tint, onTint, glow };
+  return { mark, onMark: getReadableTextColor(mark), tint, onTint, glow };
 }

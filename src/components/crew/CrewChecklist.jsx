@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDateRange } from '../../domain/dateFormat.js';
 import { getBusyRangesByUserId, groupByJobTitle, toggleIds } from '../../domain/eventCrew.js';
-import { getMemberName, searchMembers } from '../../domain/members.js';
+import { getMemberName, MIN_SEARCHABLE_COUNT, searchMembers } from '../../domain/members.js';
 import { useBusyRanges } from '../../hooks/useBusyRanges';
 import { spacing } from '../../theme';
 import { Badge } from '../Badge';
@@ -12,8 +12,6 @@ import { Chip, ChipRow } from '../Chip';
 import { CheckRow } from '../ListRow';
 import { SearchInput } from '../SearchInput';
 import { Text } from '../Text';
-
-const MIN_SEARCHABLE_COUNT = 8;
 
 /**
  * A searchable list of `memberships` to tick, which fills a sheet. It marks invitees, and members

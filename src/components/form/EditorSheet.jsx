@@ -20,7 +20,8 @@ import { useDiscardPrompt } from './useDiscardPrompt';
  *   The sheet then closes, unless `onSave` navigated or returned false.
  * @param {{ label: string, onSave: Function }} [props.secondarySave] A second button with the same
  *   contract, such as "Save and add another", which resets the form and returns false.
- * @param {{ label: string, title: string, message: string, onDelete: Function }} [props.deletion]
+ * @param {{ label: string, title: string, message: string, confirmLabel?: string,
+ *   onDelete: Function }} [props.deletion]
  */
 export function EditorSheet({
   form,
@@ -58,8 +59,8 @@ export function EditorSheet({
     form.handleSubmit(values => commitEdit(() => saveValues(values)));
 
   const handleDelete = async () => {
-    const { title, message, onDelete } = deletion;
-    if (await confirm({ title, message, confirmLabel: t('common.delete'), isDestructive: true })) {
+    const { title, message, confirmLabel = t('common.delete'), onDelete } = deletion;
+    if (await confirm({ title, message, confirmLabel, isDestructive: true })) {
       await commitEdit(onDelete);
     }
   };

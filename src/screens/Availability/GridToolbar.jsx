@@ -1,0 +1,59 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatDate } from '../../domain/dateFormat.js';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+
+/** The month in view, which opens the month picker, then "Today" and the conflict count. */
+export function GridToolbar({ date, conflictCount, onPressMonth, onPressToday, onPressConflicts }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.toolbar}>
+      <Touchable
+        aria-label={t('availability.chooseMonth', { month: formatDate(date, 'monthYear') })}
+        onPress={onPressMonth}
+        style={[styles.button, styles.month]}
+      >
+        <Text variant="subheading">{formatDate(date, 'shortMonthYear')}</Text>
+        <Icon source={ChevronDown} color="textMuted" size={18} />
+      </Touchable>
+      {conflictCount > 0 && (
+        <Touchable onPress={onPressConflicts} style={styles.button}>
+          <Badge
+            tone="danger"
+            icon={TriangleAlert}
+            label={t('availability.conflictCount', { count: conflictCount })}
+          />
+        </Touchable>
+      )}
+      <Touchable onPress={onPressToday} style={styles.button}>
+        <Text variant="captionStrong" color="accent">
+          {t('availability.today')}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.edge,
+  },
+  button: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+  month: { marginRight: 'auto' },
+});

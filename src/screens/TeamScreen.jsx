@@ -1,0 +1,79 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
+import { ListGroup } from '../components/ListGroup';
+import { ListRow } from '../components/ListRow';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { BackHeader } from '../components/ScreenHeader';
+import { useTeam } from '../hooks/useTeam';
+import { openWorkspace } from '../navigation/openWorkspace';
+import { spacing } from '../theme';
+import { MemberList } from './Teams/MemberList';
+import { MissingTeamScreen } from './Teams/MissingTeamScreen';
+import { TeamHero } from './Teams/TeamHero';
+import { useTeamExit } from './Teams/useTeamExit';
+
+/** A crew member's read-only view of a team. Params: `teamId`. */
+export function TeamScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { teamId } = route.params;
+  const teamDetail = useTeam(teamId).data;
+  const { pendingName, errorMessage, leaveTeam } = useTeamExit();
+
+  if (teamDetail === null && !pendingName) {
+    return <MissingTeamScreen reason="removed" />;
+  }
+  if (!teamDetail) {
+    return <Screen header={<BackHeader />} />;
+  }
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <TeamHero teamDetail={teamDetail} summary={t('teams.view.summary')} />
+      {teamDetail.membership.role === 'manager' && (
+        <Notice
+          icon={ShieldCheck}
+          title={t('teams.view.promoted')}
+          onPress={() => openWorkspace(navigation, { teamId })}
+        />
+      )}
+      <ListGroup>
+        <ListRow
+          icon={ShieldCheck}
+          title={t('teams.view.whatTeamsSee')}
+          onPress={() => navigation.navigate('WhatTeamsSee')}
+        />
+      </ListGroup>
+    </View>
+  );
+
+  const footer = (
+    <>
+      {errorMessage && <Notice role="alert" tone="warning" message={errorMessage} />}
+      <Button
+        variant="dangerLink"
+        icon={LogOut}
+        label={t('teams.leave.action')}
+        isLoading={Boolean(pendingName)}
+        onPress={() => leaveTeam(teamDetail.team)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<BackHeader title={t('teams.view.title')} />}
+      footer={footer}
+    >
+      <MemberList teamDetail={teamDetail} header={listHeader} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+import { MissingScreen } from '../../components/MissingContent';
+
+/** `reason` is `removed` when the team is gone from the device, or `demoted`. */
+export function MissingTeamScreen({ reason }) {
+  const { t } = useTranslation();
+  return (
+    <MissingScreen
+      title={t(`teams.missing.${reason}Title`)}
+      message={t(`teams.missing.${reason}Message`)}
+    />
+  );
+}
