@@ -1,5 +1,6 @@
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { showToast } from '../../components/Toast';
+import { useImmediateSave } from '../../components/useImmediateSave';
 import { findAssignment, findBusyOverlap } from '../../domain/availability.js';
 import {
   createAssignmentChanges,
@@ -7,15 +8,12 @@ import {
 } from '../../domain/crewAssignments.js';
 import { formatDateRange } from '../../domain/dateFormat.js';
 import { getMemberName } from '../../domain/members.js';
-import { useSaveChanges } from '../../hooks/useSaveChanges';
-import { useServices } from '../../hooks/useServices';
 import { i18n } from '../../i18n/i18n';
-import { getErrorMessage } from '../../i18n/messages';
 
-function createAssignmentToggle({ getRows, saveChanges, haptics }) {
+function createAssignmentToggle(latestRef) {
   // A second tap before the first is stored would create the same assignment twice.
   const savingKeys = new Set();
-  const findRow = memberId => getRows().find(row => row.member.id === memberId);
+  const findRow = memberId => latestRef.current.rows.find(row => row.member.id === memberId);
 
   async function saveAssignment(memberId, event, isAssigned) {
     const key = `${memberId}:${event.id}`;
@@ -24,17 +22,11 @@ function createAssignmentToggle({ getRows, saveChanges, haptics }) {
       return false;
     }
     const createChanges = isAssigned ? createAssignmentChanges : createUnassignmentChanges;
+    const changes = createChanges({ event, assignments: row.assignments }, [memberId]);
     savingKeys.add(key);
-    try {
-      await saveChanges(createChanges({ event, assignments: row.assignments }, [memberId]));
-      haptics.notifySelection();
-      return true;
-    } catch (error) {
-      showToast({ isError: true, message: getErrorMessage(error) });
-      return false;
-    } finally {
-      savingKeys.delete(key);
-    }
+    const isSaved = await latestRef.current.saveImmediately(changes);
+    savingKeys.delete(key);
+    return isSaved;
   }
 
   return async function toggleAssignment(memberId, event, { hasToast }) {
@@ -62,17 +54,14 @@ function createAssignmentToggle({ getRows, saveChanges, haptics }) {
 
 /** Returns a stable `toggleAssignment(memberId, event, { hasToast })` for the members of `rows`. */
 export function useAssignmentToggle(rows) {
-  const { haptics } = useServices();
-  const saveChanges = useSaveChanges();
+  const saveImmediately = useImmediateSave();
   // Undo runs seconds later, and must act on the rows as they are by then.
-  const rowsRef = useRef(rows);
+  const latestRef = useRef(null);
+  const [toggleAssignment] = useState(() => createAssignmentToggle(latestRef));
 
   useLayoutEffect(() => {
-    rowsRef.current = rows;
-  }, [rows]);
+    latestRef.current = { rows, saveImmediately };
+  });
 
-  return useMemo(
-    () => createAssignmentToggle({ getRows: () => rowsRef.current, saveChanges, haptics }),
-    [saveChanges, haptics],
-  );
+  return toggleAssignment;
 }

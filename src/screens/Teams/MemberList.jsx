@@ -60,6 +60,7 @@ export function MemberList({ teamDetail, header, footer, onSelectMember }) {
         renderItem={renderItem}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={listContentStyle}
         refreshControl={<SyncRefreshControl />}
         ListHeaderComponent={query === '' ? header : null}

@@ -84,6 +84,7 @@ export function EventsTab({ schedule: { today, events, conflicts }, onAdd }) {
         keyExtractor={item => item.id}
         getItemType={item => (item.eventCount ? 'heading' : 'event')}
         renderItem={renderItem}
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={listContentStyle}
         refreshControl={<SyncRefreshControl />}
         ListEmptyComponent={

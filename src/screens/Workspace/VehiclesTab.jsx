@@ -44,6 +44,7 @@ export function VehiclesTab({ teamDetail, schedule, onAdd }) {
       keyExtractor={item => item.id}
       getItemType={item => (item.isHeading ? 'heading' : 'vehicle')}
       renderItem={renderItem}
+      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={listContentStyle}
       refreshControl={<SyncRefreshControl />}
     />
