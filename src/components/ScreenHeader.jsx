@@ -44,7 +44,20 @@ export function BackHeader({ eyebrow, title, children }) {
   );
 }
 
+/** The large title at the top of the content, under a `BackHeader` without one. */
+export function PageTitle({ title, subtitle }) {
+  return (
+    <View style={styles.pageTitle}>
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {Boolean(subtitle) && <Text color="textMuted">{subtitle}</Text>}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  pageTitle: { gap: spacing.xs },
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   titles: { flex: 1 },
   afterButton: { marginLeft: spacing.xs },

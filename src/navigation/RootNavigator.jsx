@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { useAuthState } from '../hooks/useAuthState';
 import { useServices } from '../hooks/useServices';
 import { useColors, useScheme } from '../theme';
+import { RejectionToasts } from './RejectionToasts';
 import { SCREEN_ROUTES, SHEET_ROUTES, SIGNED_OUT_ROUTES } from './routes';
 import { renderScreenLayout, SCREEN_OPTIONS, SHEET_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
@@ -48,6 +49,7 @@ export function RootNavigator() {
           renderRoutes(SIGNED_OUT_ROUTES)
         )}
       </Stack.Navigator>
+      <RejectionToasts />
     </NavigationContainer>
   );
 }

@@ -4,6 +4,8 @@
 /** Shown while nobody is signed in. */
 export const SIGNED_OUT_ROUTES = {
   SignIn: () => require('../screens/SignInScreen').SignInScreen,
+  SignUp: () => require('../screens/SignUpScreen').SignUpScreen,
+  ResetPassword: () => require('../screens/ResetPasswordScreen').ResetPasswordScreen,
 };
 
 /** Full screens, pushed over the tabs. */
@@ -25,6 +27,10 @@ export const SCREEN_ROUTES = {
   TeamSettings: () => require('../screens/TeamSettingsScreen').TeamSettingsScreen,
 
   // Settings
+  Outbox: () => require('../screens/OutboxScreen').OutboxScreen,
+  Privacy: () => require('../screens/PrivacyScreen').PrivacyScreen,
+  DeleteAccount: () => require('../screens/DeleteAccountScreen').DeleteAccountScreen,
+  ResetPassword: () => require('../screens/ResetPasswordScreen').ResetPasswordScreen,
 };
 
 /** Bottom sheets, whose root is a `Sheet` or an `EditorSheet`. */
@@ -53,4 +59,7 @@ export const SHEET_ROUTES = {
   VehicleEditor: () => require('../screens/VehicleEditorScreen').VehicleEditorScreen,
 
   // Settings
+  ProfileEditor: () => require('../screens/ProfileEditorScreen').ProfileEditorScreen,
+  ChangePassword: () => require('../screens/ChangePasswordScreen').ChangePasswordScreen,
+  Reauthenticate: () => require('../screens/ReauthenticateScreen').ReauthenticateScreen,
 };

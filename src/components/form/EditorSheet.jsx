@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
-import { getErrorMessage } from '../../i18n/messages';
 import { Button } from '../Button';
 import { useConfirm } from '../Confirmation';
-import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { useDiscardPrompt } from './useDiscardPrompt';
+import { useSubmitError } from './useSubmitError';
 
 /**
  * The shell of every editor, as the root of a sheet route. `children` are fields bound to `form`.
@@ -22,6 +20,7 @@ import { useDiscardPrompt } from './useDiscardPrompt';
  *   contract, such as "Save and add another", which resets the form and returns false.
  * @param {{ label: string, title: string, message: string, confirmLabel?: string,
  *   onDelete: Function }} [props.deletion]
+ * @param {Record<string, string>} [props.fieldByErrorCode] See `useSubmitError`.
  */
 export function EditorSheet({
   form,
@@ -29,6 +28,7 @@ export function EditorSheet({
   onSave,
   secondarySave,
   deletion,
+  fieldByErrorCode,
   children,
   ...sheetProps
 }) {
@@ -38,22 +38,19 @@ export function EditorSheet({
   const { haptics } = useServices();
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
   const runWithoutPrompt = useDiscardPrompt(isDirty);
-  const [saveError, setSaveError] = useState(null);
+  const { errorNotice, catchSubmitError } = useSubmitError(form, fieldByErrorCode);
   const hasFieldError = Object.keys(errors).length > 0;
 
   const commitEdit = writeChanges =>
-    runWithoutPrompt(async () => {
-      setSaveError(null);
-      try {
+    runWithoutPrompt(() =>
+      catchSubmitError(async () => {
         const shouldClose = (await writeChanges()) !== false;
         haptics.notifySuccess();
         if (shouldClose && navigation.isFocused()) {
           navigation.goBack();
         }
-      } catch (error) {
-        setSaveError(error);
-      }
-    });
+      }),
+    );
 
   const createSubmitHandler = saveValues =>
     form.handleSubmit(values => commitEdit(() => saveValues(values)));
@@ -67,7 +64,7 @@ export function EditorSheet({
 
   const footer = (
     <>
-      {saveError && <Notice role="alert" tone="danger" message={getErrorMessage(saveError)} />}
+      {errorNotice}
       <Button
         label={saveLabel ?? t('common.save')}
         isDisabled={hasFieldError}

@@ -1,31 +1,8 @@
 // Puts an `EventChange` into the user's words.
-import { formatDate, formatDateTime, formatRelativeTime } from '../../domain/dateFormat.js';
-import { getZoneCity } from '../../domain/time.js';
+import { formatRelativeTime } from '../../domain/dateFormat.js';
+import { formatFieldValue } from '../../i18n/fieldText';
 import { i18n } from '../../i18n/i18n';
 import { getItemTitle, getLegTitle } from '../../i18n/rowTitles';
-
-const formatCalendarDate = date => formatDate(date, 'weekdayDayMonth');
-const formatInstant = (instant, timeZone) => formatDateTime(instant, timeZone, 'weekdayDay');
-
-const FORMATTER_BY_FIELD = {
-  startDate: row => formatCalendarDate(row.startDate),
-  endDate: row => formatCalendarDate(row.endDate),
-  checkIn: row => formatCalendarDate(row.checkIn),
-  checkOut: row => formatCalendarDate(row.checkOut),
-  startsAt: (row, timeZone) => formatInstant(row.startsAt, timeZone),
-  endsAt: (row, timeZone) => formatInstant(row.endsAt, timeZone),
-  departAt: row => formatInstant(row.departAt, row.departTz),
-  arriveAt: row => formatInstant(row.arriveAt, row.arriveTz),
-  venueTz: row => getZoneCity(row.venueTz),
-  mode: row => i18n.t(`common.travelMode.${row.mode}`),
-};
-
-function formatField(row, field, timeZone) {
-  if (!row[field]) {
-    return i18n.t('weekend.changes.none');
-  }
-  return FORMATTER_BY_FIELD[field]?.(row, timeZone) ?? row[field];
-}
 
 function describeConfirmation(row) {
   return i18n.t(row.isTimeConfirmed ? 'weekend.changes.timeConfirmed' : 'weekend.changes.nowTbc');
@@ -39,9 +16,9 @@ function describeField({ previous, current }, field, timeZone) {
     return describeConfirmation(current);
   }
   return i18n.t('weekend.changes.fromTo', {
-    field: i18n.t(`weekend.changes.field.${field}`),
-    current: formatField(current, field, timeZone),
-    previous: formatField(previous, field, timeZone),
+    field: i18n.t(`sync.field.${field}`),
+    current: formatFieldValue(current, field, timeZone),
+    previous: formatFieldValue(previous, field, timeZone),
   });
 }
 
@@ -59,7 +36,7 @@ export function listChangeLines(change, timeZone) {
   const row = change.current ?? change.previous;
   const timeField = ['startsAt', 'departAt', 'checkIn'].find(field => row[field]);
   const kindText = i18n.t(`weekend.changes.kind.${change.kind}`);
-  return [`${kindText} · ${formatField(row, timeField, timeZone)}`];
+  return [`${kindText} · ${formatFieldValue(row, timeField, timeZone)}`];
 }
 
 /** The short mark on a row, such as `was 14:00` or `New`. */

@@ -1,0 +1,43 @@
+import Download from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { showErrorToast } from '../../components/showErrorToast';
+import { useAccountExport } from '../../hooks/useAccountExport';
+import { useServices } from '../../hooks/useServices';
+import { useSyncNow } from '../../hooks/useSyncNow';
+
+export function ExportRow() {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const syncNow = useSyncNow();
+  const exportAccount = useAccountExport();
+  const [isExporting, setIsExporting] = useState(false);
+
+  const handleExport = async () => {
+    setIsExporting(true);
+    try {
+      // The server makes the export, so queued changes have to reach it first.
+      await syncNow();
+      const accountExport = await exportAccount();
+      await sharing.shareFile({
+        fileName: `gridcall-export-${accountExport.exportedAt.slice(0, 10)}.json`,
+        mimeType: 'application/json',
+        content: JSON.stringify(accountExport, null, 2),
+      });
+    } catch (error) {
+      showErrorToast(error);
+    }
+    setIsExporting(false);
+  };
+
+  return (
+    <ListRow
+      icon={Download}
+      title={t('settings.data.export')}
+      value={isExporting ? t('settings.data.exporting') : undefined}
+      isDisabled={isExporting}
+      onPress={handleExport}
+    />
+  );
+}

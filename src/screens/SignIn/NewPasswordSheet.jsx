@@ -1,0 +1,40 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { newPasswordFormSchema } from '../../domain/forms/accountForms.js';
+import { useAuthActions } from '../../hooks/useAuthActions';
+import { CodeSheet } from './CodeSheet';
+import { NewPasswordField } from './CredentialFields';
+import { useAccountForm } from './useAccountForm';
+
+/** Sets a new password with the code that was mailed to `email`, and signs in with it. */
+export function NewPasswordSheet({ email, onSignedIn, onClose }) {
+  const { t } = useTranslation();
+  const { confirmPasswordReset, requestPasswordReset, signIn } = useAuthActions();
+  // A code works once, so a retry after a failed sign-in must not confirm it again.
+  const savedPasswordRef = useRef(null);
+  const accountForm = useAccountForm({
+    schema: newPasswordFormSchema,
+    defaultValues: { code: '', newPassword: '' },
+    fieldByErrorCode: { INVALID_CODE: 'code' },
+    onSubmit: async ({ code, newPassword }) => {
+      if (savedPasswordRef.current !== newPassword) {
+        await confirmPasswordReset({ email, code, newPassword });
+        savedPasswordRef.current = newPassword;
+      }
+      await signIn({ email, password: newPassword });
+      onSignedIn();
+    },
+  });
+
+  return (
+    <CodeSheet
+      accountForm={accountForm}
+      message={t('auth.code.sentIfKnown', { email })}
+      submitLabel={t('auth.reset.submit')}
+      onResend={() => requestPasswordReset({ email })}
+      onClose={onClose}
+    >
+      <NewPasswordField {...accountForm.lastFieldProps} />
+    </CodeSheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useSubmitError } from '../../components/form/useSubmitError';
+import { getIssueMessage } from '../../i18n/messages';
+
+/**
+ * A form that calls the server. Unlike an editor it validates on submit, so that a half-typed
+ * address or password is not called wrong.
+ */
+export function useAccountForm({ schema, defaultValues, fieldByErrorCode, onSubmit }) {
+  const form = useForm({
+    defaultValues,
+    resolver: zodResolver(schema, { error: getIssueMessage }),
+  });
+  const { errorNotice, catchSubmitError } = useSubmitError(form, fieldByErrorCode);
+  const { isSubmitting } = form.formState;
+  const handleSubmit = form.handleSubmit(values => catchSubmitError(() => onSubmit(values)));
+
+  return {
+    form,
+    errorNotice,
+    catchSubmitError,
+    submitButtonProps: { isLoading: isSubmitting, onPress: handleSubmit },
+    lastFieldProps: {
+      returnKeyType: 'go',
+      onSubmitEditing: isSubmitting ? undefined : handleSubmit,
+    },
+  };
+}
