@@ -1,7 +1,6 @@
 import { useSaveChanges } from '../hooks/useSaveChanges';
 import { useServices } from '../hooks/useServices';
-import { getErrorMessage } from '../i18n/messages';
-import { showToast } from './Toast';
+import { showErrorToast } from './showErrorToast';
 
 /**
  * Saves from a button or a tick outside an editor, where a toast has to report the failure.
@@ -18,7 +17,7 @@ export function useImmediateSave() {
       haptics.notifySuccess();
       return true;
     } catch (error) {
-      showToast({ isError: true, message: getErrorMessage(error) });
+      showErrorToast(error);
       return false;
     }
   };

@@ -14,7 +14,7 @@ import {
  * @property {string} startDate First venue date that the item touches.
  * @property {string} endDate Last venue date that it touches.
  * @property {boolean} isMine Assigned to the member by name.
- * @property {boolean} isForOthers Assigned by name, but not to the member.
+ * @property {boolean} isForOthers Not the member's, and not the whole crew's either.
  * @property {object} [change] Its change mark, from `useEventChanges`.
  * @property {boolean} isRemoved Deleted, and shown until the user acknowledges that.
  */
@@ -37,7 +37,7 @@ function createItem(entity, row, { venueTz, membershipId, change }) {
     endDate: getLocalDate(lastMinute > row.startsAt ? lastMinute : row.startsAt, venueTz),
     isTimeConfirmed: row.isTimeConfirmed ?? true,
     isMine,
-    isForOthers: assigneeIds.length > 0 && !isMine,
+    isForOthers: Boolean(row.needsAssignee) || (assigneeIds.length > 0 && !isMine),
     change,
     isRemoved: change?.kind === 'removed',
   };

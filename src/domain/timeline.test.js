@@ -43,6 +43,11 @@ describe('buildTimeline', () => {
     expect(buildItems({ scheduleItems })[0]).toMatchObject(expected);
   });
 
+  it('does not give the whole crew an item whose last assignee left the team', () => {
+    const row = buildRow('item', '08T07:00', null, { assigneeIds: [], needsAssignee: true });
+    expect(buildItems({ scheduleItems: [row] })[0].isForOthers).toBe(true);
+  });
+
   it('keeps a removed item until its change is acknowledged', () => {
     const previous = buildRow('warmUp', '08T07:00', '08T07:20');
     const changes = [{ entity: 'session', entityId: 'warmUp', kind: 'removed', previous }];

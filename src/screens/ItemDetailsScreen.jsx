@@ -8,10 +8,19 @@ import { formatDate, formatDuration } from '../domain/dateFormat.js';
 import { formatOffset, getMinutesBetween, getZoneCity } from '../domain/time.js';
 import { buildTimeline, formatTabTime } from '../domain/timeline.js';
 import { useDisplayZone } from '../hooks/useDisplayZone';
+import { i18n } from '../i18n/i18n';
 import { getItemTitle } from '../i18n/rowTitles';
 import { DetailRow, DetailSheet } from './EventDetail/DetailSheet';
 import { listMemberNames } from './EventDetail/listMemberNames';
 import { useEventRow } from './EventDetail/useEventRow';
+
+function describeAssignees(item, memberships) {
+  if (item.assigneeIds.length === 0) {
+    return i18n.t(item.needsAssignee ? 'weekend.item.unassigned' : 'weekend.item.wholeCrew');
+  }
+  // Crew do not receive the memberships of people who are only invited.
+  return listMemberNames(memberships, item.assigneeIds) || i18n.t('weekend.item.invitedMember');
+}
 
 /** A session, schedule item or meal in full. Params: `eventId`, `itemId`. */
 export function ItemDetailsScreen({ navigation, route }) {
@@ -25,7 +34,6 @@ export function ItemDetailsScreen({ navigation, route }) {
     return item === null ? <MissingSheet /> : null;
   }
 
-  const assigneeNames = listMemberNames(detail.memberships, item.assigneeIds ?? []);
   const footer = detail.canEdit && (
     <>
       <Button
@@ -56,10 +64,7 @@ export function ItemDetailsScreen({ navigation, route }) {
         {item.entity === 'scheduleItem' && detail.team && (
           <DetailRow
             label={t('weekend.item.who')}
-            value={
-              assigneeNames ||
-              t(item.isForOthers ? 'weekend.item.invitedMember' : 'weekend.item.wholeCrew')
-            }
+            value={describeAssignees(item, detail.memberships)}
           />
         )}
         {Boolean(item.note) && <DetailRow label={t('weekend.item.note')} value={item.note} />}

@@ -68,10 +68,11 @@ export const TimelineRow = memo(({ item, timeZone, tabDate, isRunning }) => {
               {subtitle}
             </Text>
           )}
-          {(isRunning || item.change || item.isQueued) && (
+          {(isRunning || item.change || item.needsAssignee || item.isQueued) && (
             <BadgeRow style={styles.badges}>
               {isRunning && <Badge tone="live" label={t('weekend.now')} />}
               {item.change && <Badge tone="warning" label={getChangeMark(item.change, timeZone)} />}
+              {item.needsAssignee && <Badge tone="danger" label={t('weekend.item.unassigned')} />}
               {item.isQueued && <QueuedBadge />}
             </BadgeRow>
           )}

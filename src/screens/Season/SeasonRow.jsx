@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SectionHeading } from '../../components/SectionHeading';
 import { formatDate } from '../../domain/dateFormat.js';
-import { getLocalDate } from '../../domain/time.js';
-import { useDateClock } from '../../hooks/useDateClock';
+import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
 import { BlockRow } from './BlockRow';
 import { EventRow } from './EventRow';
@@ -23,8 +22,7 @@ export const SeasonRow = memo(({ row }) => {
 
 function MonthRow({ month, trackDayCount }) {
   const { t } = useTranslation();
-  const { now, deviceTimeZone } = useDateClock();
-  const isThisYear = getLocalDate(now, deviceTimeZone).slice(0, 4) === month.slice(0, 4);
+  const isThisYear = useToday().slice(0, 4) === month.slice(0, 4);
   return (
     <SectionHeading
       title={formatDate(month, isThisYear ? 'month' : 'monthYear')}

@@ -6,22 +6,22 @@ import { TimeZonePicker } from '../../components/form/TimeZonePicker';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { showErrorToast } from '../../components/showErrorToast';
+import { useImmediateSave } from '../../components/useImmediateSave';
 import { getZoneCity } from '../../domain/time.js';
 import { usePreferences } from '../../hooks/usePreferences';
-import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useServices } from '../../hooks/useServices';
 
 export function TimeSettings({ user }) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const saveChanges = useSaveChanges();
+  const saveImmediately = useImmediateSave();
   const { preferences, setPreference } = usePreferences();
   const [isPickingZone, setIsPickingZone] = useState(false);
 
   const handleZoneSelect = homeTz => {
     setIsPickingZone(false);
     const change = { entity: 'user', operation: 'update', entityId: user.id, fields: { homeTz } };
-    saveChanges([change]).catch(showErrorToast);
+    saveImmediately([change]);
   };
 
   return (
