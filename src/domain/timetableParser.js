@@ -5,7 +5,7 @@ import { addDays, listDates } from './calendarDate.js';
 import { countCharacters } from './text.js';
 import { getOffsetMinutes } from './time.js';
 import { detectIsDayFirst, resolveDay } from './timetable/dayResolver.js';
-import { readEntries } from './timetable/entries.js';
+import { isDocumentTitle, readEntries } from './timetable/entries.js';
 import { splitRecords } from './timetable/records.js';
 import { guessSessionKind } from './timetable/sessionKind.js';
 import {
@@ -66,15 +66,14 @@ function detectConventions(entries, eventDates) {
   };
 }
 
-/** Text above the first day heading or header row is the document's title. */
+/** The text above the first day heading or header row, or down to a line such as "Timetable". */
 function countTitleEntries(entries) {
-  const firstIndex = entries.findIndex(
+  const bodyIndex = entries.findIndex(
     entry => entry.type === 'timed' || entry.isTableRow || entry.isUnconfirmed,
   );
-  const headingIndexes = entries
-    .slice(0, Math.max(firstIndex, 0))
-    .map((entry, index) => (entry.type === 'text' ? 0 : index));
-  return headingIndexes.find(index => index > 0 && entries[0].type !== 'day') ?? 0;
+  const preamble = entries.slice(0, Math.max(bodyIndex, 0));
+  const headingIndex = preamble.findIndex(entry => entry.type !== 'text');
+  return headingIndex >= 0 ? headingIndex : preamble.findIndex(isDocumentTitle) + 1;
 }
 
 function isHeading(entry, context) {

@@ -49,6 +49,12 @@ describe('parseTimetable', () => {
     ]);
   });
 
+  it('reads a title line above dated rows as a heading', () => {
+    expect(parseTimetable('Race timetable\nFri 09:00 Test', SPA_EVENT).headingLines).toEqual([
+      { lineNumber: 1, text: 'Race timetable' },
+    ]);
+  });
+
   it('lists a dated row without a time', () => {
     expect(summarizeTimetable(['Fri 09:00 Test', 'Sat Parade', 'Sun 14:00 Race'])).toEqual([
       'Fri 09:00 Test',

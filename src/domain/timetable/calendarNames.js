@@ -13,9 +13,9 @@ function foldName(name) {
 }
 
 /** Maps each folded name, and each prefix of it, to every value that it can stand for. */
-function buildNameIndex(values, getName, abbreviationWidths) {
+function buildNameIndex(locales, values, getName, abbreviationWidths) {
   const valuesByName = new Map();
-  for (const locale of LOCALES) {
+  for (const locale of locales) {
     for (const value of values) {
       const fullName = foldName(getName(locale, value, 'wide'));
       const prefixes = Array.from(fullName, (_, index) => fullName.slice(0, index + 1));
@@ -39,15 +39,19 @@ function getWeekdayName(locale, weekdayIndex, width) {
 const WEEKDAY_INDEXES = [0, 1, 2, 3, 4, 5, 6];
 const MONTH_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
+function buildMonthIndex(locales) {
+  const getMonthName = (locale, month, width) => locale.localize.month(month - 1, { width });
+  return buildNameIndex(locales, MONTH_NUMBERS, getMonthName, ['abbreviated']);
+}
+
 /** Folded name to month numbers, 1 to 12. */
-export const MONTHS_BY_NAME = buildNameIndex(
-  MONTH_NUMBERS,
-  (locale, month, width) => locale.localize.month(month - 1, { width }),
-  ['abbreviated'],
-).set('mrz', [3]);
+export const MONTHS_BY_NAME = buildMonthIndex(LOCALES).set('mrz', [3]);
+
+/** Only English puts the month first, so "Gen 3" and "Set 1" are not Italian dates. */
+export const ENGLISH_MONTH_NAMES = [...buildMonthIndex([enUS]).keys()];
 
 /** Folded name to weekday indexes; `di` is both Dienstag and dimanche. */
-export const WEEKDAYS_BY_NAME = buildNameIndex(WEEKDAY_INDEXES, getWeekdayName, [
+export const WEEKDAYS_BY_NAME = buildNameIndex(LOCALES, WEEKDAY_INDEXES, getWeekdayName, [
   'abbreviated',
   'short',
 ])

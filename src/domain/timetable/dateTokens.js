@@ -1,4 +1,9 @@
-import { FULL_WEEKDAY_NAMES, MONTHS_BY_NAME, WEEKDAYS_BY_NAME } from './calendarNames.js';
+import {
+  ENGLISH_MONTH_NAMES,
+  FULL_WEEKDAY_NAMES,
+  MONTHS_BY_NAME,
+  WEEKDAYS_BY_NAME,
+} from './calendarNames.js';
 import { DATE_MARKER, getCellContext, getMatchSpan, maskSpans } from './foldedText.js';
 
 /**
@@ -20,6 +25,7 @@ const START = String.raw`(?<![a-z\d]|\d[:.])`;
 const NOT_A_TIME = String.raw`(?![:.]?\d| ?(?:h|[ap]\.?m|uhr)(?![a-z])|-\d\d?(?:[:.]\d\d)? ?(?:h|[ap]\.?m|uhr)(?![a-z]))`;
 const DAY = String.raw`(\d\d?)(?:st|nd|rd|th|er|[º°])?`;
 const MONTH = `(${[...MONTHS_BY_NAME.keys()].join('|')})(?![a-z])\\.?`;
+const ENGLISH_MONTH = `(${ENGLISH_MONTH_NAMES.join('|')})(?![a-z])\\.?`;
 const YEAR = String.raw`(?:,? (?:del? )?(20\d\d)(?!\d| ?(?:h|-\s?\d{4})))?`;
 
 function createPattern(source) {
@@ -62,7 +68,7 @@ const DATE_FORMATS = [
   {
     // After a word, as in "Practice 1 May 7", the number that follows the month is the day.
     pattern: new RegExp(
-      String.raw`(?<=([a-z]+) \d\d?,? )${MONTH} ${DAY}${NOT_A_TIME}(?! ?[a-z])${YEAR}`,
+      String.raw`(?<=([a-z]+) \d\d?,? )${ENGLISH_MONTH} ${DAY}${NOT_A_TIME}(?! ?[a-z])${YEAR}`,
       'g',
     ),
     read: ([, word, month, day, year]) =>
@@ -74,7 +80,9 @@ const DATE_FORMATS = [
   },
   {
     // "Mar 4/5" is a Tuesday in French, Italian and Spanish.
-    pattern: createPattern(String.raw`${MONTH}[ -]?${DAY}(?![a-z]|/\d)${NOT_A_TIME}${YEAR}`),
+    pattern: createPattern(
+      String.raw`${ENGLISH_MONTH}[ -]?${DAY}(?![a-z]|/\d)${NOT_A_TIME}${YEAR}`,
+    ),
     read: ([, month, day, year]) => readNamedDate(day, month, year),
   },
   {

@@ -17,7 +17,7 @@ function getMinutes([, hours = '0', extraMinutes, minutes]) {
 /** "Race 2h" states a duration; "Spa 24h", "6 Hours of Spa" and "25 min + 1 lap" are titles. */
 function isSeparateFromTitle(match, { before, after }) {
   const isInMinutes = Boolean(match[2] ?? match[3]);
-  if (/^ ?\+/.test(after) || /\+ ?$/.test(before)) {
+  if (/^ ?\+/.test(after) || /\+ ?$|\([^)]*(?:laps?|or) $/.test(before)) {
     return false;
   }
   if (/^[ -]?[a-z]/.test(after)) {
@@ -49,8 +49,8 @@ export function parseDurationCell(foldedCell, isInHours) {
   const clockMatch = foldedCell.match(/^(\d\d?):([0-5]\d)(:\d\d)?(?: ?(?:h|hrs?))?$/);
   if (clockMatch) {
     const [first, second] = [Number(clockMatch[1]), Number(clockMatch[2])];
-    // No session lasts 30 hours, so "30:00" is minutes and seconds.
-    return first > 25 && !clockMatch[3] ? first : first * 60 + second;
+    // The only sessions longer than 12 hours last 24, so "20:00" is minutes and seconds.
+    return first > 12 && first !== 24 && !clockMatch[3] ? first : first * 60 + second;
   }
   if (isInHours && /^\d\d?(?:[.,]\d+)?$/.test(foldedCell)) {
     return Math.round(Number(foldedCell.replace(',', '.')) * 60);

@@ -18,11 +18,18 @@ import { findZoneLabel } from './timeZoneLabels.js';
 const DOCUMENT_NOTE_PATTERN =
   /^\W*(?:last )?(?:version[e]?|v(?=\d)|rev|revis(?:ed|ion)|issued?|updated?|printed|exported|generated|published|page|stand|seite|gedruckt|mise? a jour|aggiornato|actualizado|pagina)(?![a-z])/;
 const ZONE_NOTE_PATTERN = /(?:times|time ?zone|zeiten|horaires|heures|orari|horarios|horas)\b/;
-const SCHEDULE_WORD_PATTERN =
-  /(?:timetable|schedule|zeitplan|programm[ae]?|horaires?|orari|horarios?|day \d+)(?: (?:for|du|de|di|del|fur))? $/;
+const SCHEDULE_WORD = '(?:timetable|schedule|zeitplan|programm?[ae]?|horaires?|orari|horarios?)';
+const DOCUMENT_TITLE_PATTERN = new RegExp(SCHEDULE_WORD);
+const HEADING_PREFIX_PATTERN = new RegExp(
+  `(?:${SCHEDULE_WORD}|day \\d+)(?: (?:for|du|de|di|del|fur))? $`,
+);
 const RANGE_START_PATTERN =
   /(?:\d(?:st|nd|rd|th|\.)?[-/]|(?:^|[,(:] ?|(?:du|dal|del|vom|from) )\d\d?(?:st|nd|rd|th|\.)? ?(?:-|&|to|bis|au|al|and|und|et) ?)$/;
 const MAX_HEADING_WORD_COUNT = 3;
+
+export function isDocumentTitle(entry) {
+  return DOCUMENT_TITLE_PATTERN.test(foldText(entry.lines[0].text));
+}
 
 function isDateRange(foldedText, dates) {
   const { before, after } = getCellContext(foldedText, dates[0]);
@@ -34,7 +41,7 @@ function isDateRange(foldedText, dates) {
 /** "Sunday - Race day" heads a day; "Return the tyres by Sunday" does not. */
 function isDayHeading(foldedText, { dates: [date], title }) {
   const { before, after } = getCellContext(foldedText, date);
-  const isDelimitedBefore = !/[a-z] ?$/.test(before) || SCHEDULE_WORD_PATTERN.test(before);
+  const isDelimitedBefore = !/[a-z] ?$/.test(before) || HEADING_PREFIX_PATTERN.test(before);
   const isShort = title.split(' ').length <= MAX_HEADING_WORD_COUNT;
   if (date.day || date.year || (date.numberPair && isDelimitedBefore)) {
     return isDelimitedBefore || (isShort && !/(?:by|until|before|bis) $/.test(before));

@@ -31,6 +31,8 @@ const UNCONFIRMED_PATTERN =
   /(?<![a-z])(?:t\.?b\.?[acd]\.?|to be (?:confirmed|announced|determined)|a confirmer|da (?:confermare|definire)|(?:por|a) confirmar|noch offen|unbestatigt|approx\.?|(?:ca\.?|circa|vers|~)(?= ?T))(?![a-z])/g;
 const NEXT_DAY_PATTERN =
   /(?<=T ?)(?:\(?\+ ?1(?: ?(?:day|d))?\)?|\(?(?:next day|folgetag|le lendemain)\)?)(?![a-z\d])/;
+const END_ONLY_PATTERN = /^[^a-zT]*(?:until|till|bis|jusqu'|fino|hasta|X+ ?-) ?T/;
+const ROW_NUMBER_PATTERN = /^\d\d?[.)]?(?=\s+T)/;
 const PURPOSE_PATTERN = /(?:^| )(?:for|fur|pour|per|para|by|before|until|bis) $/;
 
 /** A date that separators set apart from the title. The 1/2 of "09:00 Race (1/2)" is none. */
@@ -80,7 +82,10 @@ function findMinutesCell(maskedText) {
 }
 
 /** Half of a range that could not be read must not leave the other half as the start. */
-function getRangeError(maskedText) {
+function getRangeError(maskedText, range) {
+  if (range && !range.end && END_ONLY_PATTERN.test(maskedText)) {
+    return 'noStart';
+  }
   return /\d[:h]\d+ ?- ?T|T ?- ?\d+:\d/.test(maskedText) ? 'invalidTime' : undefined;
 }
 
@@ -111,7 +116,8 @@ export function readLine(text, context, { hasDayHeading = false, cellSeparator =
 
   const unconfirmedSpans = [...maskedText.matchAll(UNCONFIRMED_PATTERN)].map(getMatchSpan);
   const nextDayMatch = range?.end && maskedText.match(NEXT_DAY_PATTERN);
-  const otherSpans = [...unconfirmedSpans, ...(nextDayMatch ? [getMatchSpan(nextDayMatch)] : [])];
+  const otherMatches = [nextDayMatch, maskedText.match(ROW_NUMBER_PATTERN)].filter(Boolean);
+  const otherSpans = [...unconfirmedSpans, ...otherMatches.map(getMatchSpan)];
   maskedText = maskSpans(maskedText, otherSpans, OTHER_MARKER);
 
   // Beside an end time, a duration leaves the title only when it repeats what the range says.
@@ -129,7 +135,7 @@ export function readLine(text, context, { hasDayHeading = false, cellSeparator =
     isNextDayEnd: Boolean(nextDayMatch),
     isUnconfirmed: unconfirmedSpans.length > 0,
     title: cellsWithoutDuration.join(cellSeparator),
-    reason: isAmbiguous ? 'severalTimes' : getRangeError(maskedText),
+    reason: isAmbiguous ? 'severalTimes' : getRangeError(maskedText, range),
   };
 }
 

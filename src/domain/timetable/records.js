@@ -16,6 +16,7 @@ export const MAX_LINE_LENGTH = 1000;
 
 const MAX_LINES_PER_RECORD = 10;
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
+const FOOTNOTE_PATTERN = /(\d[:.h]\d\d)[¹²³⁴†*]+/g;
 const OPEN_QUOTE_PATTERN = /(?:^|[\t,;|])"(?:[^"]|"")*$/;
 const CLOSING_QUOTE_PATTERN = /^(?:[^"]|"")*"(?:$|[\t,;|])/;
 const MARKDOWN_EDGE_PATTERN = /^ *\||\| *$/g;
@@ -35,6 +36,7 @@ function splitLines(text) {
     text: line
       .normalize('NFC')
       .replace(INVISIBLE_PATTERN, '')
+      .replace(FOOTNOTE_PATTERN, '$1')
       .replace(/[^\S\t]|[^\t -~\u00a0-\uffff]/g, ' '),
   }));
 }
