@@ -74,19 +74,24 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
   );
 }
 
+/** The round tick of a control that has its own role and state. */
+export function CheckMark({ isChecked }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.checkbox, isChecked && styles.checked]}>
+      {isChecked && <Icon source={Check} color="textInverse" size={14} strokeWidth={3} />}
+    </View>
+  );
+}
+
 /** A `ListRow` that is ticked or not. `role` is `checkbox`, or `radio` for one choice of many. */
 export function CheckRow({ isChecked, role = 'checkbox', ...rowProps }) {
-  const styles = useStyles();
   return (
     <ListRow
       isAction
       role={role}
       aria-checked={isChecked}
-      leading={
-        <View style={[styles.checkbox, isChecked && styles.checked]}>
-          {isChecked && <Icon source={Check} color="textInverse" size={14} strokeWidth={3} />}
-        </View>
-      }
+      leading={<CheckMark isChecked={isChecked} />}
       {...rowProps}
     />
   );

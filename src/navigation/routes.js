@@ -21,6 +21,7 @@ export const SCREEN_ROUTES = {
   EventVehicles: () => require('../screens/EventVehiclesScreen').EventVehiclesScreen,
 
   // Timetable tools
+  PasteTimetable: () => require('../screens/PasteTimetableScreen').PasteTimetableScreen,
 
   // Teams
   Team: () => require('../screens/TeamScreen').TeamScreen,
@@ -50,6 +51,9 @@ export const SHEET_ROUTES = {
   HotelEditor: () => require('../screens/HotelEditorScreen').HotelEditorScreen,
 
   // Timetable tools
+  DuplicateEvent: () => require('../screens/DuplicateEventScreen').DuplicateEventScreen,
+  Share: () => require('../screens/ShareScreen').ShareScreen,
+  ShiftItems: () => require('../screens/ShiftItemsScreen').ShiftItemsScreen,
 
   // Teams
   JoinTeam: () => require('../screens/JoinTeamScreen').JoinTeamScreen,

@@ -1,0 +1,111 @@
+import { DEMO_NOW, expect, test } from '../support/fixtures';
+import { getSeasonRow } from '../support/locators';
+import { openEventOverview, previewTimetable, WEEKEND_TIMETABLE } from '../support/timetable';
+
+const EVENT_NAME = '6 Hours of Spa';
+const REVISED_TIMETABLE = [
+  'Official timetable, version 4',
+  'Saturday 8 May',
+  '09:00-10:00 Free practice 3',
+  '14:50-15:20 Qualifying',
+  '15:40 Hyperpole',
+  'TBC Drivers’ parade',
+  '17:00 Intercontinental Endurance Challenge presented by Nordlicht Energy, press conference TBC',
+  'Sunday 9 May',
+  '11:00-17:00 Race',
+  'Monday 10 May',
+  '09:00-12:00 Rookie test',
+].join('\n');
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+async function openPaste(openPhone, account) {
+  const phone = await openPhone(account, { now: DEMO_NOW });
+  await openEventOverview(phone.page, EVENT_NAME);
+  await pressButton(phone.page, 'Paste a timetable');
+  return phone;
+}
+
+async function replaceText(page, text) {
+  await pressButton(page, 'Edit text');
+  await previewTimetable(page, text);
+}
+
+test('a first paste', async ({ createAccount, openPhone }) => {
+  const account = await createAccount();
+  await account.create('event');
+  const phone = await openPaste(openPhone, account);
+  const { page } = phone;
+  await phone.capture('paste-empty', { isDense: true });
+  await page.getByRole('textbox', { name: 'Timetable text' }).fill('09:00 Race\n'.repeat(9100));
+  await phone.capture('paste-too-long');
+
+  await previewTimetable(page, WEEKEND_TIMETABLE);
+  await phone.capture('paste-preview', { isDense: true });
+  await page.getByRole('textbox', { name: /^Keep only/ }).fill('gt3');
+  await phone.capture('paste-filtered');
+  await pressButton(page, 'Correct GT3 Free Practice 1');
+  await phone.capture('paste-correct-row');
+  await pressButton(page, 'Close');
+
+  await replaceText(page, '09:00 Free practice\n11:00 Qualifying\n14:00 Race');
+  await phone.capture('paste-no-day');
+  await replaceText(page, 'See you at the track!');
+  await phone.capture('paste-no-sessions');
+});
+
+test('a revised paste', async ({ demo, openPhone }) => {
+  const phone = await openPaste(openPhone, demo.manager);
+  await previewTimetable(phone.page, REVISED_TIMETABLE);
+  await phone.capture('paste-revision', { isDense: true });
+  await phone.page.getByRole('checkbox', { name: /^Warm-up/ }).click();
+  await pressButton(phone.page, /read as headings$/);
+  await phone.page.mouse.wheel(0, 1000);
+  await phone.capture('paste-revision-end');
+});
+
+test('running late', async ({ demo, openPhone }) => {
+  const phone = await openPhone(demo.manager, { now: DEMO_NOW });
+  const { page } = phone;
+  await getSeasonRow(page, EVENT_NAME).click();
+  await phone.goOffline();
+  await pressButton(page, /^14:25.*Qualifying/);
+  await pressButton(page, 'Running late?');
+  await pressButton(page, '5 minutes later');
+  await pressButton(page, '5 minutes later');
+  await phone.capture('shift', { isDense: true });
+  await pressButton(page, /^Move \d items/);
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await phone.capture('shift-undo');
+});
+
+test('duplicate', async ({ demo, openPhone }) => {
+  const phone = await openPhone(demo.manager, { now: DEMO_NOW });
+  const { page } = phone;
+  await openEventOverview(page, EVENT_NAME);
+  await pressButton(page, 'Duplicate event');
+  await phone.capture('duplicate', { isDense: true });
+  await pressButton(page, 'Create draft');
+  await phone.capture('duplicate-errors');
+  await pressButton(page, /^Start date/);
+  await phone.confirmPicker('2027-11-05');
+  await page.getByRole('textbox', { name: /^Venue/ }).fill('Fuji');
+  await pressButton(page, /^Fuji/);
+  await page.getByRole('checkbox', { name: /^Crew/ }).click();
+  await phone.capture('duplicate-filled');
+});
+
+test('share', async ({ demo, openPhone }) => {
+  const phone = await openPhone(demo.freelancer, { now: DEMO_NOW });
+  const { page } = phone;
+  await pressButton(page, 'Share season');
+  await phone.capture('share-season', { isDense: true });
+  await pressButton(page, 'Close');
+  await getSeasonRow(page, EVENT_NAME).click();
+  await pressButton(page, /^Share$/);
+  await phone.capture('share-day-sheet', { isDense: true });
+  await page.getByRole('tab', { name: 'Calendar file' }).click();
+  await phone.capture('share-calendar');
+});

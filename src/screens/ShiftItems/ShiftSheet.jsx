@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { ListGroup } from '../../components/ListGroup';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { showToast } from '../../components/Toast';
+import { formatDate, formatDuration } from '../../domain/dateFormat.js';
+import { toggleIds } from '../../domain/eventCrew.js';
+import { listDefaultShiftIds, shiftItemTimes } from '../../domain/shiftItemTimes.js';
+import { useAction } from '../../hooks/useAction';
+import { useSaveChanges } from '../../hooks/useSaveChanges';
+import { useServices } from '../../hooks/useServices';
+import { getErrorMessage } from '../../i18n/messages';
+import { getItemTitle } from '../../i18n/rowTitles';
+import { MinuteStepper } from './MinuteStepper';
+import { ShiftRow } from './ShiftRow';
+
+const DEFAULT_MINUTES = 15;
+
+export function ShiftSheet({ event, sameDayItems, laterItems }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saveChanges = useSaveChanges();
+  const { haptics } = useServices();
+  const [minuteCount, setMinuteCount] = useState(DEFAULT_MINUTES);
+  const [checkedIds, setCheckedIds] = useState(() => listDefaultShiftIds(sameDayItems));
+  const [shownDayCount, setShownDayCount] = useState(0);
+
+  const [firstItem] = sameDayItems;
+  const laterDates = [...new Set(laterItems.map(item => item.startDate))];
+  const movedItems = [...sameDayItems, ...laterItems].filter(item => checkedIds.includes(item.id));
+  const isSeenByCrew = Boolean(event.teamId) && event.status === 'published';
+
+  const undoMove = async undoChanges => {
+    try {
+      await saveChanges(undoChanges);
+      showToast({ message: t('timetable.shift.undone') });
+    } catch (error) {
+      showToast({ message: getErrorMessage(error), isError: true });
+    }
+  };
+
+  const move = useAction(async () => {
+    const { changes, undoChanges } = shiftItemTimes(movedItems, minuteCount);
+    await saveChanges(changes);
+    haptics.notifySuccess();
+    navigation.goBack();
+    showToast({
+      message: t(minuteCount > 0 ? 'timetable.shift.movedLater' : 'timetable.shift.movedEarlier', {
+        count: changes.length,
+        duration: formatDuration(Math.abs(minuteCount)),
+      }),
+      action: { label: t('timetable.shift.undo'), onPress: () => undoMove(undoChanges) },
+    });
+  });
+
+  const renderRow = item => (
+    <ShiftRow
+      key={item.id}
+      item={item}
+      timeZone={event.venueTz}
+      minuteCount={minuteCount}
+      isChecked={checkedIds.includes(item.id)}
+      onPress={() => setCheckedIds(toggleIds(checkedIds, [item.id]))}
+    />
+  );
+
+  const footer = (
+    <>
+      {move.error && <Notice role="alert" tone="danger" message={getErrorMessage(move.error)} />}
+      {isSeenByCrew && (
+        <Text variant="caption" color="textMuted" style={styles.hint}>
+          {t('timetable.shift.crewHint')}
+        </Text>
+      )}
+      <Button
+        label={t('timetable.shift.move', { count: movedItems.length })}
+        isDisabled={movedItems.length === 0 || minuteCount === 0}
+        isLoading={move.isPending}
+        onPress={() => move.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      eyebrow={t('timetable.shift.eyebrow', {
+        day: formatDate(firstItem.startDate, 'weekdayDayMonth'),
+        title: getItemTitle(firstItem),
+      })}
+      title={t('timetable.shift.title')}
+      footer={footer}
+      onClose={() => navigation.goBack()}
+    >
+      <MinuteStepper minuteCount={minuteCount} onChange={setMinuteCount} />
+      <ListGroup label={t('timetable.shift.whatMoves')}>{sameDayItems.map(renderRow)}</ListGroup>
+      {laterDates.slice(0, shownDayCount).map(date => (
+        <ListGroup key={date} label={formatDate(date, 'weekdayDayMonth')}>
+          {laterItems.filter(item => item.startDate === date).map(renderRow)}
+        </ListGroup>
+      ))}
+      {shownDayCount < laterDates.length && (
+        <Button
+          variant="link"
+          label={t('timetable.shift.showDay', {
+            day: formatDate(laterDates[shownDayCount], 'weekdayDayMonth'),
+          })}
+          onPress={() => setShownDayCount(shownDayCount + 1)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { textAlign: 'center' },
+});
