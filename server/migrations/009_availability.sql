@@ -1,0 +1,103 @@
+-- Up Migration
+
+-- The users whose busy dates the caller may read. Not granted: only the views
+-- and functions below read it.
+CREATE VIEW managed_members AS
+  SELECT team_id, user_id FROM memberships
+  WHERE team_id = ANY (ARRAY(SELECT list_managed_team_ids())) AND status = 'active'
+    AND (SELECT deletion_requested_at IS NULL FROM users WHERE id = user_id);
+
+-- Overlapping and adjacent blocks merge, so a range does not reveal how many
+-- blocks it has. Without security_barrier, a crafted predicate would run on the
+-- blocks of other users.
+CREATE VIEW busy_ranges WITH (security_barrier) AS
+  SELECT team_id, user_id, lower(dates) AS start_date, upper(dates) - 1 AS end_date
+  FROM managed_members, unnest((
+    SELECT range_agg(daterange(start_date, end_date, '[]')) FROM personal_blocks
+    WHERE user_id = managed_members.user_id AND deleted_at IS NULL)) AS dates;
+
+CREATE VIEW busy_days WITH (security_barrier) AS
+  SELECT user_id, start_date + day_offset AS date, team_id
+  FROM busy_ranges, generate_series(0, end_date - start_date) AS day_offset;
+
+GRANT SELECT ON busy_ranges, busy_days TO gridcall_user;
+
+-- One row for each year in which a user has a busy date. The hash depends on
+-- the set of dates alone, so no other edit of a block reaches a team, not even
+-- as a new version.
+CREATE TABLE availability_versions (
+  user_id uuid REFERENCES users ON DELETE CASCADE,
+  year integer,
+  dates_hash text NOT NULL,
+  changed_at timestamptz NOT NULL DEFAULT clock_timestamp(),
+  PRIMARY KEY (user_id, year)
+);
+
+ALTER TABLE availability_versions ENABLE ROW LEVEL SECURITY;
+
+CREATE FUNCTION update_availability_version(busy_user_id uuid, busy_year integer) RETURNS void
+LANGUAGE plpgsql AS $$
+DECLARE
+  first_date date := make_date(busy_year, 1, 1);
+  last_date date := make_date(busy_year, 12, 31);
+  new_hash text;
+BEGIN
+  SELECT md5(multirange_send(range_agg(
+    daterange(greatest(start_date, first_date), least(end_date, last_date), '[]'))))
+  INTO new_hash FROM personal_blocks
+  WHERE user_id = busy_user_id AND deleted_at IS NULL
+    AND start_date <= last_date AND end_date >= first_date;
+  IF new_hash IS NULL THEN
+    DELETE FROM availability_versions WHERE user_id = busy_user_id AND year = busy_year;
+    RETURN;
+  END IF;
+  INSERT INTO availability_versions AS stored (user_id, year, dates_hash)
+  VALUES (busy_user_id, busy_year, new_hash)
+  ON CONFLICT (user_id, year) DO UPDATE SET dates_hash = new_hash, changed_at = DEFAULT
+    WHERE stored.dates_hash <> new_hash;
+END
+$$;
+
+CREATE FUNCTION update_block_year_versions() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  -- A block of at most 366 days has dates only in the years of its two ends.
+  PERFORM update_availability_version(NEW.user_id, year)
+  FROM (
+    SELECT DISTINCT extract(year FROM block_end)::integer AS year
+    FROM unnest(ARRAY[OLD.start_date, OLD.end_date, NEW.start_date, NEW.end_date]) AS block_end
+    WHERE block_end IS NOT NULL
+  ) AS years;
+  RETURN NULL;
+END
+$$;
+
+-- Fires after update_block_owner_version, by name, and so under the user's lock.
+CREATE TRIGGER update_block_year_versions AFTER INSERT OR UPDATE ON personal_blocks
+  FOR EACH ROW EXECUTE FUNCTION update_block_year_versions();
+
+-- For each managed team: the current year, the next year, and every year in
+-- which a member has a busy date.
+CREATE FUNCTION list_availability_versions()
+RETURNS TABLE (team_id uuid, year integer, dates_hash text, changed_at timestamptz)
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp
+ROWS 10 AS $$
+#variable_conflict use_column
+BEGIN
+  RETURN QUERY
+    SELECT team_id, year, md5(string_agg(user_id || dates_hash, '' ORDER BY user_id)),
+      max(changed_at)
+    FROM (
+      SELECT team_id, versions.* FROM managed_members, LATERAL (
+        SELECT year, user_id, dates_hash, changed_at FROM availability_versions
+        WHERE user_id = managed_members.user_id ORDER BY year
+      ) AS versions
+      UNION ALL
+      SELECT team_id, extract(year FROM current_date)::integer + year_offset, NULL, NULL, NULL
+      FROM list_managed_team_ids() AS team_id, (VALUES (0), (1)) AS offsets (year_offset)
+    ) AS member_years
+    GROUP BY team_id, year;
+END
+$$;
+
+GRANT EXECUTE ON FUNCTION list_availability_versions TO gridcall_user;
