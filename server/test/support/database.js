@@ -7,6 +7,8 @@ import { createLogger } from '../../src/logger.js';
 
 const ADMIN_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/postgres';
+// duplicate_object, or unique_violation when another test file creates the role concurrently.
+const ROLE_EXISTS_CODES = ['42710', '23505'];
 
 /** Runs one statement on its own connection, and returns the rows. */
 export async function runSql(databaseUrl, sql, values) {
@@ -19,17 +21,39 @@ export async function runSql(databaseUrl, sql, values) {
   }
 }
 
-/** Creates a migrated database with a random name. */
-export async function createTestDatabase() {
-  const name = `gridcall_test_${randomUUID().replaceAll('-', '')}`;
-  const url = Object.assign(new URL(ADMIN_URL), { pathname: name }).href;
-  await runSql(ADMIN_URL, `CREATE DATABASE ${name}`);
-  const drop = () => runSql(ADMIN_URL, `DROP DATABASE ${name} WITH (FORCE)`);
-  await migrateDatabase(url).catch(async error => {
-    await drop();
-    throw error;
+const generateName = () => `gridcall_test_${randomUUID().replaceAll('-', '')}`;
+
+/** Creates an empty database with a random name. */
+async function createDatabase(ownerName = 'DEFAULT') {
+  const name = generateName();
+  await runSql(ADMIN_URL, `CREATE DATABASE ${name} OWNER ${ownerName}`);
+  return {
+    url: Object.assign(new URL(ADMIN_URL), { pathname: name }).href,
+    drop: () => runSql(ADMIN_URL, `DROP DATABASE ${name} WITH (FORCE)`),
+  };
+}
+
+/** Creates an empty database and an unprivileged owner, as docs/deployment.md describes. */
+export async function createOwnedDatabase() {
+  const username = generateName();
+  const password = randomUUID();
+  await runSql(ADMIN_URL, 'CREATE ROLE gridcall_user NOLOGIN').catch(error => {
+    if (!ROLE_EXISTS_CODES.includes(error.code)) throw error;
   });
-  return { url, drop };
+  await runSql(
+    ADMIN_URL,
+    `CREATE ROLE ${username} LOGIN PASSWORD '${password}';
+     GRANT gridcall_user TO ${username};
+     GRANT ${username} TO CURRENT_USER`,
+  );
+  const database = await createDatabase(username);
+  return {
+    url: Object.assign(new URL(database.url), { username, password }).href,
+    async drop() {
+      await database.drop();
+      await runSql(ADMIN_URL, `DROP ROLE ${username}`);
+    },
+  };
 }
 
 /**
@@ -40,7 +64,8 @@ export async function createTestDatabase() {
 export function useTestDatabase() {
   const database = {};
   beforeAll(async () => {
-    Object.assign(database, await createTestDatabase());
+    Object.assign(database, await createDatabase());
+    await migrateDatabase(database.url);
     const logger = createLogger('silent');
     database.pool = createPool({ databaseUrl: database.url, size: 5, logger });
   });

@@ -1,9 +1,7 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { vi } from 'vitest';
-
-const MAIL_TIMEOUT_MS = 30_000;
+import { waitUntil } from './waitUntil.js';
 
 /**
  * Starts a local SMTP server that collects `{ to, subject, text, html }` in `mails`.
@@ -46,8 +44,7 @@ export async function startMailSink() {
     refusalCode: undefined,
     refusedAddresses: [],
     /** Resolves with the oldest mail to `address` that no earlier call returned. */
-    waitForMail: address =>
-      vi.waitFor(() => takeUnreadMail(address), { timeout: MAIL_TIMEOUT_MS, interval: 10 }),
+    waitForMail: address => waitUntil(() => takeUnreadMail(address)),
     /** Like `waitForMail`, but skips mails without a code and resolves with the code. */
     async waitForCode(address) {
       const { text } = await sink.waitForMail(address);
