@@ -1,4 +1,4 @@
-import { withOwnerTransaction } from '../database/transactions.js';
+import { withUserTransaction } from '../database/transactions.js';
 import { ApiError } from '../errors.js';
 import { findAccountById, updatePasswordHash } from '../repositories/accountRepository.js';
 import { deleteCodes } from '../repositories/codeRepository.js';
@@ -45,11 +45,10 @@ export function deleteAccount(context, userId, password) {
   });
 }
 
-/** Runs as the owner, because the export includes sign-in records that the user's role cannot read. */
-export function exportAccount({ pool }, userId) {
-  return withOwnerTransaction(pool, async client => {
-    const { user } = await findAccountById(client, userId);
-    const data = await listExportSections(client, userId);
-    return { exportedAt: new Date().toISOString(), user, data };
+export async function exportAccount({ pool }, userId) {
+  const { user } = await findAccountById(pool, userId);
+  const data = await withUserTransaction(pool, userId, listExportSections, {
+    isReadOnlySnapshot: true,
   });
+  return { exportedAt: new Date().toISOString(), user, data };
 }
