@@ -1,4 +1,5 @@
 import { USER_SCOPE_KEY } from '../domain/scopes.js';
+import { getServerRecordsInScopes } from './recordRepository.js';
 import { selectRow, selectRows, selectScopeRows } from './selectRows.js';
 import { IN_LIST } from './sqlFragments.js';
 import { getOwnMemberships } from './teamQueries.js';
@@ -13,6 +14,13 @@ export function listBlocks(execute) {
     entity: 'personalBlock',
     order: "data ->> 'startDate', data ->> 'endDate'",
   });
+}
+
+export async function listSyncedBlocks(execute) {
+  const records = await getServerRecordsInScopes(execute, [USER_SCOPE_KEY]);
+  return [...records.values()]
+    .filter(({ entity, row }) => entity === 'personalBlock' && row)
+    .map(({ row }) => row);
 }
 
 export function listInvites(execute) {

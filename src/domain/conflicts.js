@@ -48,3 +48,13 @@ export function findConflicts({ events, blocks }) {
   }
   return conflicts;
 }
+
+export function groupConflictsByEventId(conflicts) {
+  const conflictsByEventId = {};
+  for (const conflict of conflicts) {
+    for (const event of [conflict.event, conflict.otherEvent].filter(Boolean)) {
+      (conflictsByEventId[event.id] ??= []).push(conflict);
+    }
+  }
+  return conflictsByEventId;
+}

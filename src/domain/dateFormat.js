@@ -14,6 +14,7 @@ const PATTERN_BY_STYLE = {
   shortMonth: 'MMM',
   shortMonthYear: 'MMM yyyy',
   month: 'MMMM',
+  year: 'yyyy',
   monthYear: 'MMMM yyyy',
 };
 

@@ -1,5 +1,10 @@
 import { getMonth, listDates } from './calendarDate.js';
-import { compareByStartDate, findConflicts, isAttendedEvent } from './conflicts.js';
+import {
+  compareByStartDate,
+  findConflicts,
+  groupConflictsByEventId,
+  isAttendedEvent,
+} from './conflicts.js';
 import { getCountdown } from './countdown.js';
 import { getLocalDate } from './time.js';
 
@@ -20,16 +25,6 @@ function matchesFilter(teamId, filter) {
 function createVenueDateLookup(now) {
   const dateByZone = {};
   return timeZone => (dateByZone[timeZone] ??= getLocalDate(now, timeZone));
-}
-
-function groupConflictsByEventId(conflicts) {
-  const conflictsByEventId = {};
-  for (const conflict of conflicts) {
-    for (const event of [conflict.event, conflict.otherEvent].filter(Boolean)) {
-      (conflictsByEventId[event.id] ??= []).push(conflict);
-    }
-  }
-  return conflictsByEventId;
 }
 
 function countTrackDaysByMonth(events) {

@@ -5,6 +5,8 @@ export const queryKeys = {
   preferences: () => ['preferences'],
   profile: () => ['profile'],
   blocks: () => ['blocks'],
+  // Under the key of `blocks`, so that the same changes invalidate it.
+  syncedBlocks: () => ['blocks', 'synced'],
   travelLegs: () => ['travelLegs'],
   invites: () => ['invites'],
   teams: () => ['teams'],

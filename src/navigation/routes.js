@@ -13,6 +13,9 @@ export const SCREEN_ROUTES = {
   // Race weekend
   EventDetail: () => require('../screens/EventDetailScreen').EventDetailScreen,
 
+  // Personal planning
+  WhatTeamsSee: () => require('../screens/SharedAvailabilityScreen').SharedAvailabilityScreen,
+
   // Event planning
   EventOverview: () => require('../screens/EventOverviewScreen').EventOverviewScreen,
   EventItems: () => require('../screens/EventItemsScreen').EventItemsScreen,
@@ -43,6 +46,8 @@ export const SHEET_ROUTES = {
   VenueDetails: () => require('../screens/VenueDetailsScreen').VenueDetailsScreen,
 
   // Personal planning
+  BlockEditor: () => require('../screens/BlockEditorScreen').BlockEditorScreen,
+  TravelLegEditor: () => require('../screens/TravelLegEditorScreen').TravelLegEditorScreen,
 
   // Event planning
   EventEditor: () => require('../screens/EventEditorScreen').EventEditorScreen,

@@ -1,8 +1,121 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../components/Screen';
-import { TitleHeader } from '../components/ScreenHeader';
+import { StyleSheet, View } from 'react-native';
+import { Screen, useListContentStyle } from '../components/Screen';
+import { SectionHeading } from '../components/SectionHeading';
+import { SyncBanner } from '../components/SyncBanner';
+import { SyncRefreshControl } from '../components/SyncRefreshControl';
+import { addMonths, getMonth } from '../domain/calendarDate.js';
+import { formatDate } from '../domain/dateFormat.js';
+import { buildPlannerMonth } from '../domain/plannerMonth.js';
+import { useBlocks } from '../hooks/useBlocks';
+import { useEvents } from '../hooks/useEvents';
+import { useSyncStatus } from '../hooks/useSyncStatus';
+import { useToday } from '../hooks/useToday';
+import { useTravelLegs } from '../hooks/useTravelLegs';
+import { spacing } from '../theme';
+import { ConflictList } from './Planner/ConflictList';
+import { EntryRow } from './Planner/EntryRow';
+import { FirstSyncNotice } from './Planner/FirstSyncNotice';
+import { MonthGrid } from './Planner/MonthGrid';
+import { MonthHeader } from './Planner/MonthHeader';
+import { MonthTotals } from './Planner/MonthTotals';
+import { PlannerFooter } from './Planner/PlannerFooter';
+import { SwipePager } from './Planner/SwipePager';
+
+// Another month's rows must not scroll the calendar out of view.
+const FIXED_SCROLL_POSITION = { disabled: true };
+
+const renderEntry = ({ item }) => <EntryRow entry={item} />;
+const getEntryKey = entry => entry.key;
+const getEntryType = entry => entry.type;
 
 export function PlannerScreen() {
-  const { t } = useTranslation();
-  return <Screen header={<TitleHeader title={t('common.tabs.planner')} />} />;
+  const today = useToday();
+  const { data: events } = useEvents();
+  const { data: blocks } = useBlocks();
+  const { data: legs } = useTravelLegs();
+  const listRef = useRef(null);
+  // Null follows today, so that the Planner moves on when the month ends.
+  const [chosenMonth, setChosenMonth] = useState(null);
+  useScrollToTop(listRef);
+
+  const month = chosenMonth ?? getMonth(today);
+  const plan = useMemo(
+    () => events && blocks && legs && buildPlannerMonth(month, { events, blocks, legs }),
+    [month, events, blocks, legs],
+  );
+
+  const showMonth = monthUpdate => {
+    setChosenMonth(monthUpdate);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  };
+  const stepMonth = monthCount =>
+    showMonth(previousMonth => addMonths(previousMonth ?? getMonth(today), monthCount));
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <MonthHeader
+          month={month}
+          today={today}
+          onStep={stepMonth}
+          onToday={() => showMonth(null)}
+        />
+      }
+    >
+      {plan && (
+        <MonthList listRef={listRef} month={month} today={today} plan={plan} onStep={stepMonth} />
+      )}
+    </Screen>
+  );
 }
+
+function MonthList({ listRef, month, today, plan, onStep }) {
+  const { t } = useTranslation();
+  const listContentStyle = useListContentStyle();
+  const isFirstSyncPending = useSyncStatus(status => status.isFirstSyncPending);
+  const hasEntries = plan.entries.length > 0;
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <SyncBanner />
+      <SwipePager onStep={onStep}>
+        <MonthGrid month={month} today={today} weeks={plan.weeks} />
+      </SwipePager>
+      <ConflictList key={month} conflicts={plan.conflicts} />
+      {isFirstSyncPending ? <FirstSyncNotice /> : <MonthTotals totals={plan.totals} />}
+      {hasEntries && (
+        <SectionHeading
+          title={t('planner.entries', { month: formatDate(month, 'month') })}
+          style={styles.heading}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={plan.entries}
+      renderItem={renderEntry}
+      keyExtractor={getEntryKey}
+      getItemType={getEntryType}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      ListHeaderComponent={listHeader}
+      ListFooterComponent={
+        <PlannerFooter month={month} today={today} isEmpty={!hasEntries && !isFirstSyncPending} />
+      }
+      contentContainerStyle={listContentStyle}
+      refreshControl={<SyncRefreshControl />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.sm },
+  heading: { paddingBottom: spacing.sm },
+});

@@ -30,7 +30,13 @@ export function TravelLegDetailsScreen({ navigation, route }) {
       variant="secondary"
       icon={Pencil}
       label={t('common.edit')}
-      onPress={() => navigation.replace('TravelLegEditor', { legId, eventId })}
+      onPress={() =>
+        navigation.replace('TravelLegEditor', {
+          legId,
+          eventId,
+          isTeamBooking: Boolean(leg.teamId),
+        })
+      }
     />
   );
 

@@ -1,12 +1,12 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { BlockRow } from '../../components/BlockRow';
+import { EventRow } from '../../components/EventRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { formatDate } from '../../domain/dateFormat.js';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
-import { BlockRow } from './BlockRow';
-import { EventRow } from './EventRow';
 
 /** Draws one `SeasonRow` of domain/season.js. */
 export const SeasonRow = memo(({ row }) => {

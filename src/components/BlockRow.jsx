@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BadgeRow, QueuedBadge } from '../../components/Badge';
-import { DatedRow } from '../../components/DatedRow';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { formatDateRange } from '../../domain/dateFormat.js';
-import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
+import { BadgeRow, QueuedBadge } from './Badge';
+import { DatedRow } from './DatedRow';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { formatDateRange } from '../domain/dateFormat.js';
+import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 
 export function BlockRow({ block }) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../components/Badge';
-import { CountdownLabel } from '../../components/CountdownLabel';
-import { DatedRow } from '../../components/DatedRow';
-import { EventCard } from '../../components/EventCard';
-import { getCountdown } from '../../domain/countdown.js';
-import { useDateClock } from '../../hooks/useDateClock';
-import { i18n } from '../../i18n/i18n';
+import { Badge } from './Badge';
+import { CountdownLabel } from './CountdownLabel';
+import { DatedRow } from './DatedRow';
+import { EventCard } from './EventCard';
+import { getCountdown } from '../domain/countdown.js';
+import { useDateClock } from '../hooks/useDateClock';
+import { i18n } from '../i18n/i18n';
 
 function describeConflicts(event, conflicts) {
   if (conflicts.length > 1) {

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ICON_BY_TRAVEL_MODE } from '../../components/entityIcons';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { formatDate } from '../../domain/dateFormat.js';
+import { createStyleHook, radii, spacing } from '../../theme';
+import { MAX_GRID_FONT_SCALE } from './gridMetrics';
+
+const MARK_SIZE = 12;
+
+/** A `Day` of the grid, which opens the Block editor on its date. */
+export function DayCell({ day: { date, hasConflict, travelMode }, isToday, isInMonth }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const dateColor = isInMonth ? 'text' : 'textMuted';
+  const labelParts = [
+    formatDate(date, 'full'),
+    isToday && t('planner.day.today'),
+    travelMode && t('planner.day.travel'),
+    hasConflict && t('planner.day.overlap'),
+  ];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint={t('planner.day.hint')}
+      onPress={() => navigation.navigate('BlockEditor', { date })}
+      style={styles.cell}
+    >
+      <View style={[styles.date, isToday && styles.today]}>
+        <Text
+          variant={isInMonth || isToday ? 'rowTitle' : 'body'}
+          color={isToday ? 'textInverse' : dateColor}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        >
+          {formatDate(date, 'day')}
+        </Text>
+      </View>
+      <View style={styles.marks}>
+        {hasConflict && (
+          <Icon source={TriangleAlert} color="danger" size={MARK_SIZE} strokeWidth={2.4} />
+        )}
+        {travelMode && (
+          <Icon source={ICON_BY_TRAVEL_MODE[travelMode]} color="textMuted" size={MARK_SIZE} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  cell: { flex: 1, alignItems: 'center', paddingTop: spacing.xs },
+  date: { minWidth: 29, height: 29, alignItems: 'center', justifyContent: 'center' },
+  today: { borderRadius: radii.full, backgroundColor: colors.accent },
+  marks: { position: 'absolute', top: spacing.xs, right: 0, gap: spacing.xxs },
+}));

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ICON_BY_BLOCK_TYPE } from '../../components/entityIcons';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { isAttendedEvent } from '../../domain/conflicts.js';
+import { formatDateRange } from '../../domain/dateFormat.js';
+import { spacing, useColors, useTeamColors } from '../../theme';
+import { getLaneFrame, MAX_GRID_FONT_SCALE } from './gridMetrics';
+
+const BAR_RADIUS = 6;
+const ICON_SIZE = 12;
+
+/** A `Bar` of the grid, which opens its event or block. */
+export function EntryBar({ bar }) {
+  const { event, block } = bar.entry;
+  return event ? <EventBar bar={bar} event={event} /> : <BlockBar bar={bar} block={block} />;
+}
+
+/** An event that the user does not attend is only outlined. */
+function EventBar({ bar, event }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const colors = useColors();
+  const { mark, tint } = useTeamColors(event.team?.colour);
+  const isCancelled = event.status === 'cancelled';
+  const isAttended = isAttendedEvent(event);
+  const fillStyle = isAttended
+    ? [{ backgroundColor: tint, borderLeftColor: mark }, bar.isStart && styles.markedStart]
+    : [styles.outlined, { borderColor: isCancelled ? colors.busy : mark }];
+
+  return (
+    <BarButton
+      bar={bar}
+      row={event}
+      labelParts={[
+        event.name,
+        event.team?.name,
+        event.status !== 'published' && t(`season.status.${event.status}`),
+        !event.isAssigned && t('planner.notOnCrew'),
+      ]}
+      fillStyle={fillStyle}
+      onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+    >
+      <BarTitle color={isAttended ? 'text' : 'textMuted'} isStruckThrough={isCancelled}>
+        {event.venueName || event.name}
+      </BarTitle>
+    </BarButton>
+  );
+}
+
+function BlockBar({ bar, block }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const colors = useColors();
+  const typeName = t(`common.blockType.${block.type}`);
+  const hasRoomForText = bar.columnCount > 1;
+
+  return (
+    <BarButton
+      bar={bar}
+      row={block}
+      labelParts={[typeName]}
+      fillStyle={[{ backgroundColor: colors.border }, !hasRoomForText && styles.centered]}
+      onPress={() => navigation.navigate('BlockEditor', { blockId: block.id })}
+    >
+      {hasRoomForText ? (
+        <BarTitle color="textMuted">{typeName}</BarTitle>
+      ) : (
+        <Icon source={ICON_BY_BLOCK_TYPE[block.type]} color="textMuted" size={ICON_SIZE + 2} />
+      )}
+    </BarButton>
+  );
+}
+
+function BarButton({ bar, row, labelParts, fillStyle, onPress, children }) {
+  const { t } = useTranslation();
+  const label = [...labelParts, formatDateRange(row), row.isQueued && t('common.queued')]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={getLaneFrame(bar)}>
+      <View style={[styles.bar, bar.isStart && styles.start, bar.isEnd && styles.end, fillStyle]}>
+        {children}
+        {row.isQueued && (
+          <Icon source={CloudUpload} color="warning" size={ICON_SIZE} strokeWidth={2.4} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+function BarTitle({ isStruckThrough, ...textProps }) {
+  return (
+    <Text
+      variant="badge"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      style={[styles.title, isStruckThrough && styles.struckThrough]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginBottom: 3,
+    paddingHorizontal: 5,
+  },
+  start: { marginLeft: 1, borderTopLeftRadius: BAR_RADIUS, borderBottomLeftRadius: BAR_RADIUS },
+  end: { marginRight: 1, borderTopRightRadius: BAR_RADIUS, borderBottomRightRadius: BAR_RADIUS },
+  markedStart: { borderLeftWidth: 3 },
+  outlined: { borderWidth: 1 },
+  centered: { justifyContent: 'center' },
+  title: { flex: 1 },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { spacing } from '../../theme';
+
+const ACTIVATION_DISTANCE = 14;
+const STEP_DISTANCE = 56;
+// A flick counts with the distance that it would cover in this time.
+const PROJECTION_SECONDS = 0.1;
+const SLIDE_DISTANCE = 96;
+const SLIDE_DURATION_MS = 180;
+
+/** Lets `children` follow a sideways swipe, then calls `onStep` with 1 (next) or -1 (previous). */
+export function SwipePager({ onStep, children }) {
+  const translateX = useSharedValue(0);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
+
+  const panGesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onUpdate: ({ translationX }) => translateX.set(translationX),
+    onDeactivate: ({ translationX, velocityX, canceled }) => {
+      const distance = translationX + velocityX * PROJECTION_SECONDS;
+      if (!canceled && Math.abs(distance) >= STEP_DISTANCE) {
+        const step = distance < 0 ? 1 : -1;
+        onStep(step);
+        translateX.set(step * SLIDE_DISTANCE);
+      }
+      translateX.set(withTiming(0, { duration: SLIDE_DURATION_MS }));
+    },
+  });
+
+  return (
+    <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.viewport}>
+        <Animated.View style={slideStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { marginHorizontal: -spacing.edge, overflow: 'hidden' },
+});

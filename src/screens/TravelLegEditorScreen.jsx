@@ -1,0 +1,36 @@
+import { EditableEvent } from '../components/EditableEvent';
+import { useAuthState } from '../hooks/useAuthState';
+import { useBlocks } from '../hooks/useBlocks';
+import { useEvents } from '../hooks/useEvents';
+import { useProfile } from '../hooks/useProfile';
+import { useTravelLegs } from '../hooks/useTravelLegs';
+import { OwnLegEditor } from './TravelLegEditor/OwnLegEditor';
+import { TeamBookingEditor } from './TravelLegEditor/TeamBookingEditor';
+
+/**
+ * Params: `legId` to edit a leg. A new leg takes the `eventId` or `blockId` that it is attached to,
+ * or else the `date` on which its pickers open; `returnValues` fill in a return trip. With
+ * `isTeamBooking` and `eventId`, a manager books or edits travel for that event's crew.
+ */
+export function TravelLegEditorScreen({ route }) {
+  const { isTeamBooking, ...params } = route.params ?? {};
+  const { user } = useAuthState();
+  const { data: profile } = useProfile();
+  const { data: legs } = useTravelLegs();
+  const { data: events } = useEvents();
+  const { data: blocks } = useBlocks();
+
+  if (!user || profile === undefined || !legs || !events || !blocks) {
+    return null;
+  }
+  // The profile row is absent until the first sync.
+  const editorProps = { ...params, homeTimeZone: (profile ?? user).homeTz };
+  if (isTeamBooking) {
+    return (
+      <EditableEvent isSheet eventId={params.eventId}>
+        {eventDetail => <TeamBookingEditor eventDetail={eventDetail} {...editorProps} />}
+      </EditableEvent>
+    );
+  }
+  return <OwnLegEditor legs={legs} events={events} blocks={blocks} {...editorProps} />;
+}
