@@ -39,6 +39,7 @@ function getDerivedDefaults(entity, fields, userId) {
     case 'personalBlock':
       return { userId };
     case 'event':
+      return fields.teamId ? {} : { ownerUserId: userId, status: 'published' };
     case 'travelLeg':
       return fields.teamId ? {} : { ownerUserId: userId };
     case 'hotel':

@@ -7,7 +7,7 @@ const MAX_SCOPES_PER_REQUEST = 16;
 
 /**
  * Returns `pullScopes()`, which makes the stored scopes equal to the server's, page by page, and
- * resolves with the last `pulledAt`.
+ * resolves with the first page's `pulledAt`.
  */
 export function createPuller({ store, api }) {
   let scopesPerRequest = MAX_SCOPES_PER_REQUEST;
@@ -34,10 +34,12 @@ export function createPuller({ store, api }) {
     }
   }
 
-  async function requestScopes(staleKeys) {
+  async function requestScopes(staleKeys, { manifest, manifestHash }) {
     const scopeKeys = staleKeys.slice(0, scopesPerRequest);
     try {
-      const page = await requestPage({ scopes: scopeKeys.join(',') });
+      const response = await requestPage({ scopes: scopeKeys.join(','), manifestHash });
+      // The server omits a manifest whose hash the request carries.
+      const page = response.manifestHash === manifestHash ? { ...response, manifest } : response;
       const hasProgress = scopeKeys.some(
         key => !page.manifest?.[key] || page.scopes.some(scope => scope.key === key),
       );
@@ -55,7 +57,8 @@ export function createPuller({ store, api }) {
 
   return async function pullScopes() {
     const receivedKeys = new Set();
-    let page = await requestFirstPage();
+    const firstPage = await requestFirstPage();
+    let page = firstPage;
     while (page.manifest) {
       page.scopes.forEach(scope => receivedKeys.add(scope.key));
       // A scope that changes again after it arrived is left to the next sync, so that the pull
@@ -65,9 +68,9 @@ export function createPuller({ store, api }) {
       if (missingKeys.length === 0) {
         break;
       }
-      page = await requestScopes(missingKeys);
+      page = await requestScopes(missingKeys, page);
     }
     scopesPerRequest = Math.min(scopesPerRequest * 2, MAX_SCOPES_PER_REQUEST);
-    return page.pulledAt;
+    return firstPage.pulledAt;
   };
 }

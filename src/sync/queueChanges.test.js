@@ -36,6 +36,14 @@ test('queues nothing for an update that changes nothing', async () => {
   expect(await device.listOutbox()).toEqual([]);
 });
 
+test('gives a personal event without a status the status that the server gives it', async () => {
+  const device = await createTestDevice();
+
+  await device.create('event', { status: undefined });
+
+  expect(await device.listEvents()).toMatchObject([{ status: 'published' }]);
+});
+
 test('queues a repeated create once', async () => {
   const device = await createTestDevice();
   const change = buildCreate('personalBlock');

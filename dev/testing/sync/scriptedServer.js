@@ -62,11 +62,13 @@ export function createScriptedServer({ email = 'alex@gridcall.test' } = {}) {
     const scopes = listScopes();
     const manifest = Object.fromEntries(scopes.map(({ key, version }) => [key, version]));
     const response = { pulledAt: SERVER_TIME, manifestHash: getHash(manifest) };
-    if (query.manifestHash === response.manifestHash) {
-      return { ...response, scopes: [] };
-    }
-    const keys = (query.scopes ?? 'user').split(',');
-    return { ...response, manifest, scopes: scopes.filter(({ key }) => keys.includes(key)) };
+    const isManifestKnown = query.manifestHash === response.manifestHash;
+    const keys = query.scopes?.split(',') ?? (isManifestKnown ? [] : ['user']);
+    return {
+      ...response,
+      manifest: isManifestKnown ? undefined : manifest,
+      scopes: scopes.filter(({ key }) => keys.includes(key)),
+    };
   }
 
   function getPushResult(change) {
