@@ -1,0 +1,124 @@
+import { beforeEach, expect, test } from 'vitest';
+import { useSyncServer } from './support/syncServer.js';
+
+const server = useSyncServer();
+
+let team;
+let teamId;
+let manager;
+let crew;
+let eventId;
+
+beforeEach(async () => {
+  team = await server.createTeam();
+  ({ teamId, manager } = team);
+  crew = await server.addMember(team);
+  eventId = await manager.create('event', { teamId });
+  await manager.create('eventAssignment', { eventId, membershipId: crew.membershipId });
+});
+
+/** Returns the kinds of the scopes that `operation` adds to, changes in or drops from a manifest. */
+async function listChangedScopeKinds(user, operation) {
+  const before = await user.pullManifest();
+  await operation();
+  const after = await user.pullManifest();
+  const changedKeys = Object.keys({ ...before, ...after }).filter(
+    key => before[key] !== after[key],
+  );
+  return [...new Set(changedKeys.map(key => key.split(':')[0]))].sort();
+}
+
+test.each(['session', 'scheduleItem', 'meal', 'hotel'])(
+  'changes the event version with each write of a %s',
+  async entity => {
+    let id;
+    const kinds = [
+      await listChangedScopeKinds(
+        crew,
+        async () => (id = await manager.create(entity, { eventId })),
+      ),
+      await listChangedScopeKinds(crew, () => manager.update(entity, id, { note: 'Edited' })),
+      await listChangedScopeKinds(crew, () => manager.delete(entity, id)),
+    ];
+
+    expect(kinds).toEqual([['event'], ['event'], ['event']]);
+  },
+);
+
+test('changes the version of the event that a booked leg moves away from', async () => {
+  const id = await manager.create('travelLeg', {
+    eventId,
+    teamId,
+    membershipId: crew.membershipId,
+  });
+  const draftId = await manager.create('event', { teamId, status: 'draft' });
+
+  const moveLeg = () => manager.update('travelLeg', id, { eventId: draftId });
+
+  expect(await listChangedScopeKinds(crew, moveLeg)).toEqual(['event']);
+});
+
+test('changes every scope of a member who is promoted', async () => {
+  const promote = () => manager.update('membership', crew.membershipId, { role: 'manager' });
+
+  expect(await listChangedScopeKinds(crew, promote)).toEqual(['availability', 'event', 'team']);
+});
+
+test("changes the team version with a member's name", async () => {
+  const rename = () => crew.update('user', crew.id, { displayName: 'Renamed' });
+
+  expect(await listChangedScopeKinds(manager, rename)).toEqual(['team']);
+});
+
+test("changes the team version when an event's vehicle becomes hidden", async () => {
+  await manager.create('vehicle', { teamId, eventIds: [eventId] });
+
+  const unpublish = () => manager.update('event', eventId, { status: 'draft' });
+
+  expect(await listChangedScopeKinds(crew, unpublish)).toEqual(['event', 'team']);
+});
+
+test('changes the user version when an invite arrives, changes and is withdrawn', async () => {
+  const user = await server.createUser();
+  let id;
+  const invite = async () => {
+    id = await manager.create('membership', { teamId, inviteEmail: user.email });
+  };
+
+  const kinds = [
+    await listChangedScopeKinds(user, invite),
+    await listChangedScopeKinds(user, () => manager.update('team', teamId, { name: 'Renamed' })),
+    await listChangedScopeKinds(user, () =>
+      manager.update('membership', id, { status: 'removed' }),
+    ),
+  ];
+
+  expect(kinds).toEqual([['user'], ['user'], ['user']]);
+});
+
+test('changes the user version when a self-entered leg loses its event', async () => {
+  await crew.create('travelLeg', { eventId });
+
+  const deleteEvent = () => manager.delete('event', eventId);
+
+  expect(await listChangedScopeKinds(crew, deleteEvent)).toEqual(['event', 'user']);
+});
+
+test("changes nothing for a manager with a member's own leg, event or home zone", async () => {
+  const editPersonalRows = async () => {
+    await crew.create('travelLeg', { eventId });
+    await crew.create('event');
+    await crew.update('user', crew.id, { homeTz: 'Asia/Tokyo' });
+  };
+
+  expect(await listChangedScopeKinds(manager, editPersonalRows)).toEqual([]);
+});
+
+test('changes nothing for crew when a draft is planned', async () => {
+  const planDraft = async () => {
+    const draftId = await manager.create('event', { teamId, status: 'draft' });
+    await manager.create('eventAssignment', { eventId: draftId, membershipId: crew.membershipId });
+  };
+
+  expect(await listChangedScopeKinds(crew, planDraft)).toEqual([]);
+});
