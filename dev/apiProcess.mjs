@@ -1,10 +1,12 @@
 import { execFile, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { SERVER_DIRECTORY } from './paths.cjs';
 
-const DEVELOPMENT_JWT_SECRET = 'gridcall-development-secret-not-for-production';
+// Shared by every server that this process starts. Clients of an earlier run refresh their tokens.
+const JWT_SECRET = randomBytes(32).toString('base64url');
 const PROBLEM_LOG_PATTERN = /"level":(50|60|"error"|"fatal")/;
 
 export async function migrateDatabase(databaseUrl) {
@@ -25,7 +27,7 @@ export async function startApiProcess({ databaseUrl, smtpUrl, port = 0 }) {
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,
-      JWT_SECRET: DEVELOPMENT_JWT_SECRET,
+      JWT_SECRET,
       LOG_LEVEL: 'info',
       MAIL_FROM: 'Gridcall <hello@gridcall.test>',
       PORT: String(port),

@@ -43,6 +43,11 @@ textarea {
       0 24px 64px #0006;
     transform: translateZ(0);
   }
+
+  /* Safe-area insets are measured from the window's edges, on an element padded with env(). */
+  body > [style*='safe-area-inset'] {
+    padding-block: calc(max(24px, (100vh - 844px) / 2) + 20px) !important;
+  }
 }
 
 .preview-notice {
