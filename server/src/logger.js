@@ -4,7 +4,7 @@ import pino from 'pino';
  * Keeps an error's class, codes and stack frames and drops its message: PostgreSQL, SMTP and JSON
  * errors quote row values and addresses in `message` and `detail`.
  */
-export function serializeError(error) {
+function serializeError(error) {
   const { code, severity, routine, table, constraint, syscall, responseCode } = error;
   const stack = String(error.stack ?? '')
     .replace(error.message, '')

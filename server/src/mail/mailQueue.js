@@ -69,7 +69,9 @@ export function createMailQueue({ config, pool, jobQueue, logger }) {
     async enqueue(client, { to, template, parameters = {} }) {
       await withOwnerRole(client, async () => {
         const mailId = await insertQueuedMail(client, { to, template, parameters });
-        const options = { ...RETRY_OPTIONS, db: createJobDatabase(client) };
+        // A user is waiting for every other kind of mail, so a large crew's invites go last.
+        const priority = template === 'invite' ? 0 : 1;
+        const options = { ...RETRY_OPTIONS, priority, db: createJobDatabase(client) };
         await jobQueue.send(QUEUE_NAMES.sendMail, { mailId }, options);
       });
       runAfterCommit(client, notifyWorker);

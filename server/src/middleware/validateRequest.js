@@ -3,7 +3,7 @@ import { ApiError } from '../errors.js';
 const MAX_DETAIL_COUNT = 20;
 
 /** Parses `value`, or throws VALIDATION_FAILED with the path and rule of each invalid field. */
-export function parseInput(schema, value) {
+function parseInput(schema, value) {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
   const details = result.error.issues

@@ -56,7 +56,8 @@ const RESTRICTED_SECTIONS = {
     WHERE recipient = ${EMAIL} OR sender_user_id = ${USER_ID} ORDER BY created_at`,
 };
 
-const convertToCamelCase = column => column.replaceAll(/_(.)/g, (_, letter) => letter.toUpperCase());
+const convertToCamelCase = column =>
+  column.replaceAll(/_(.)/g, (_, letter) => letter.toUpperCase());
 
 function formatRow(row) {
   // On a team's row, the device that edited it last is another person's.

@@ -4,4 +4,10 @@ import { healthRoutes } from './health.js';
 import { syncRoutes } from './sync.js';
 import { teamRoutes } from './teams.js';
 
-export const routes = [...authRoutes, ...accountRoutes, ...syncRoutes, ...teamRoutes, ...healthRoutes];
+export const routes = [
+  ...authRoutes,
+  ...accountRoutes,
+  ...syncRoutes,
+  ...teamRoutes,
+  ...healthRoutes,
+];

@@ -29,7 +29,7 @@ async function createDatabase(ownerName = 'DEFAULT') {
   await runSql(ADMIN_URL, `CREATE DATABASE ${name} OWNER ${ownerName}`);
   return {
     url: Object.assign(new URL(ADMIN_URL), { pathname: name }).href,
-    drop: () => runSql(ADMIN_URL, `DROP DATABASE ${name} WITH (FORCE)`),
+    drop: () => runSql(ADMIN_URL, `DROP DATABASE ${name}`),
   };
 }
 
