@@ -133,7 +133,7 @@ test('names and dates stay in view in a grid of 250 crew', async ({ createAccoun
   const { page } = await openPhone(manager, { now: NOW });
   await openWorkspace(page, TEAM_NAME, 'Availability');
   await page.getByRole('button', { name: /^May 2027/ }).click();
-  await page.getByRole('button', { name: 'December 2027, 1 event' }).click();
+  await page.getByRole('button', { name: 'Dec 1 event' }).click();
   const crewScrollView = page.getByTestId('availability-crew');
   await crewScrollView.evaluate(element =>
     element.scrollTo({ y: element.scrollHeight, animated: false }),

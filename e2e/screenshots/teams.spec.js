@@ -9,7 +9,7 @@ import {
 
 const NOW = '2027-04-27T07:41:00.000Z';
 const LONG_NAME =
-  'Scuderia Internazionale Autosport Endurance and Driver Development Programme GmbH'.slice(0, 80);
+  'Scuderia Internazionale Autosport Endurance and Driver Development Programme SpA';
 const DENSE = { isDense: true };
 
 test('teams of a freelancer', async ({ demo, openPhone }) => {

@@ -15,13 +15,13 @@ const COLORS_BY_TONE = {
 };
 
 /** A small status pill. `tone` is a key of `COLORS_BY_TONE`. */
-export function Badge({ label, icon, tone = 'neutral' }) {
+export function Badge({ label, icon, tone = 'neutral', ...textProps }) {
   const colors = useColors();
   const { fill, content } = COLORS_BY_TONE[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
       {icon && <Icon source={icon} color={content} size={12} strokeWidth={2.4} />}
-      <Text variant="badge" color={content} style={styles.label}>
+      <Text variant="badge" color={content} style={styles.label} {...textProps}>
         {label}
       </Text>
     </View>

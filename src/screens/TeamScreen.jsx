@@ -8,12 +8,12 @@ import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { BackHeader } from '../components/ScreenHeader';
+import { TeamLabel } from '../components/TeamDot';
 import { useTeam } from '../hooks/useTeam';
 import { openWorkspace } from '../navigation/openWorkspace';
 import { spacing } from '../theme';
 import { MemberList } from './Teams/MemberList';
 import { MissingTeamScreen } from './Teams/MissingTeamScreen';
-import { TeamHero } from './Teams/TeamHero';
 import { useTeamExit } from './Teams/useTeamExit';
 
 /** A crew member's read-only view of a team. Params: `teamId`. */
@@ -30,10 +30,14 @@ export function TeamScreen({ navigation, route }) {
     return <Screen header={<BackHeader />} />;
   }
 
+  const { team, membership } = teamDetail;
+  const eyebrow = (
+    <TeamLabel colour={team.colour} label={t('teams.view.label')} color="textMuted" />
+  );
+
   const listHeader = (
     <View style={styles.listHeader}>
-      <TeamHero teamDetail={teamDetail} summary={t('teams.view.summary')} />
-      {teamDetail.membership.role === 'manager' && (
+      {membership.role === 'manager' && (
         <Notice
           icon={ShieldCheck}
           title={t('teams.view.promoted')}
@@ -44,6 +48,7 @@ export function TeamScreen({ navigation, route }) {
         <ListRow
           icon={ShieldCheck}
           title={t('teams.view.whatTeamsSee')}
+          subtitle={t('teams.view.whatTeamsSeeHint')}
           onPress={() => navigation.navigate('WhatTeamsSee')}
         />
       </ListGroup>
@@ -58,7 +63,7 @@ export function TeamScreen({ navigation, route }) {
         icon={LogOut}
         label={t('teams.leave.action')}
         isLoading={Boolean(pendingName)}
-        onPress={() => leaveTeam(teamDetail.team)}
+        onPress={() => leaveTeam(team)}
       />
     </>
   );
@@ -66,7 +71,7 @@ export function TeamScreen({ navigation, route }) {
   return (
     <Screen
       isScrollable={false}
-      header={<BackHeader title={t('teams.view.title')} />}
+      header={<BackHeader eyebrow={eyebrow} title={team.name} />}
       footer={footer}
     >
       <MemberList teamDetail={teamDetail} header={listHeader} />

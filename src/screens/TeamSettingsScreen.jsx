@@ -14,8 +14,8 @@ import { useTeamEvents } from '../hooks/useTeamEvents';
 import { openWorkspace } from '../navigation/openWorkspace';
 import { useColors } from '../theme';
 import { MissingTeamScreen } from './Teams/MissingTeamScreen';
-import { TeamHero } from './Teams/TeamHero';
 import { useTeamExit } from './Teams/useTeamExit';
+import { TeamHero } from './Workspace/TeamHero';
 
 /** Params: `teamId`. */
 export function TeamSettingsScreen({ navigation, route }) {

@@ -20,7 +20,7 @@ const TABS = {
   events: { Content: EventsTab, addIcon: Plus, addRouteName: 'EventEditor' },
   crew: { Content: CrewTab, addIcon: UserPlus, addRouteName: 'InviteEditor' },
   vehicles: { Content: VehiclesTab, addIcon: Plus, addRouteName: 'VehicleEditor' },
-  availability: { Content: AvailabilityTab },
+  availability: { Content: AvailabilityTab, addRouteName: 'InviteEditor' },
 };
 
 /** A manager's view of a team. Params: `teamId`, and `tab`, a key of `TABS`. */
@@ -47,7 +47,7 @@ export function WorkspaceScreen({ navigation, route }) {
         eyebrow={<TeamLabel colour={team.colour} label={t('workspace.label')} color="textMuted" />}
         title={team.name}
       >
-        {addRouteName && (
+        {addIcon && (
           <IconButton
             variant="primary"
             icon={addIcon}

@@ -1,12 +1,15 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { assignEventLanes, createColumnReader, getGridRange } from '../../domain/availability.js';
 import { addDays, countDays, getDaysBetween, getOverlap } from '../../domain/calendarDate.js';
+import { useSyncNow } from '../../hooks/useSyncNow';
 import { useIsLargeText, useTeamColors } from '../../theme';
+import { EmptyTab } from '../Workspace/EmptyTab';
 import { AvailabilityGrid } from './AvailabilityGrid';
 import { ConflictSheet } from './ConflictSheet';
 import { EventChoiceSheet } from './EventChoiceSheet';
@@ -30,10 +33,25 @@ function buildCalendar(today, teamEvents) {
   return { range, events, eventBars, laneCount, getColumn: createColumnReader(range, events) };
 }
 
-export function AvailabilityTab({ teamDetail, schedule }) {
+export function AvailabilityTab({ teamDetail, schedule, onAdd }) {
+  const syncNow = useSyncNow();
+
+  // The grid has no pull-to-refresh, and crew change their busy dates at any time.
+  useEffect(() => {
+    syncNow();
+  }, [syncNow]);
+
+  return schedule.rows.length > 1 ? (
+    <CrewAvailability team={teamDetail.team} schedule={schedule} />
+  ) : (
+    <EmptyTab tab="availability" icon={CalendarRange} onAdd={onAdd} />
+  );
+}
+
+function CrewAvailability({ team, schedule }) {
   const { t } = useTranslation();
   const { today, rows, conflicts } = schedule;
-  const teamColors = useTeamColors(teamDetail.team.colour);
+  const teamColors = useTeamColors(team.colour);
   const screenWidth = useWindowDimensions().width;
   const isLargeText = useIsLargeText();
   const { range, events, eventBars, laneCount, getColumn } = useMemo(
@@ -99,8 +117,7 @@ export function AvailabilityTab({ teamDetail, schedule }) {
       />
     </>
   );
-  const hintKey =
-    (rows.length === 1 && 'noCrew') || (events.length === 0 && 'noEvents') || 'assign';
+  const hintKey = events.length > 0 ? 'assign' : 'noEvents';
 
   return (
     <>

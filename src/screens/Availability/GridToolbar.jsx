@@ -8,31 +8,36 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../../domain/dateFormat.js';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
+import { MAX_GRID_FONT_SCALE } from './gridLayout';
 
 /** The month in view, which opens the month picker, then "Today" and the conflict count. */
 export function GridToolbar({ date, conflictCount, onPressMonth, onPressToday, onPressConflicts }) {
   const { t } = useTranslation();
+  const monthText = formatDate(date, 'shortMonthYear');
   return (
     <View style={styles.toolbar}>
       <Touchable
-        aria-label={t('availability.chooseMonth', { month: formatDate(date, 'monthYear') })}
+        aria-label={t('availability.chooseMonth', { month: monthText })}
         onPress={onPressMonth}
         style={[styles.button, styles.month]}
       >
-        <Text variant="subheading">{formatDate(date, 'shortMonthYear')}</Text>
+        <Text variant="subheading" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+          {monthText}
+        </Text>
         <Icon source={ChevronDown} color="textMuted" size={18} />
       </Touchable>
       {conflictCount > 0 && (
         <Touchable onPress={onPressConflicts} style={styles.button}>
           <Badge
             tone="danger"
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
             icon={TriangleAlert}
             label={t('availability.conflictCount', { count: conflictCount })}
           />
         </Touchable>
       )}
       <Touchable onPress={onPressToday} style={styles.button}>
-        <Text variant="captionStrong" color="accent">
+        <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
           {t('availability.today')}
         </Text>
       </Touchable>

@@ -19,12 +19,11 @@ export function MonthSheet({ range, events, selectedDate, onSelect, onClose }) {
   const renderMonth = month => {
     const monthRange = getMonthRange(month);
     const count = events.filter(event => getOverlap(event, monthRange)).length;
-    const countLabel = count > 0 ? t('teams.eventCount', { count }) : '';
     const isSelected = month === getMonth(selectedDate);
     return (
       <Touchable
         key={month}
-        aria-label={[formatDate(month, 'monthYear'), countLabel].filter(Boolean).join(', ')}
+        accessibilityHint={formatDate(month, 'monthYear')}
         onPress={() => onSelect(monthRange.startDate)}
         style={[styles.month, isLargeText && styles.wideMonth, isSelected && styles.selected]}
       >
@@ -33,7 +32,7 @@ export function MonthSheet({ range, events, selectedDate, onSelect, onClose }) {
         </Text>
         {count > 0 && (
           <Text variant="badge" color={isSelected ? 'textInverse' : 'textMuted'}>
-            {countLabel}
+            {t('teams.eventCount', { count })}
           </Text>
         )}
       </Touchable>

@@ -58,8 +58,11 @@ function VehicleCard({ vehicle, teamDetail: { team, memberships }, schedule: { t
   const driver = memberships.find(member => member.id === vehicle.driverMembershipId);
   const vehicleEvents = selectEvents(events, vehicle.eventIds);
   const overlap = findVehicleOverlap(vehicleEvents, today);
+  const isRaceNumber = vehicle.kind === 'racecar' && /^\d+$/.test(vehicle.plateOrNumber);
   const details = [
-    vehicle.plateOrNumber,
+    isRaceNumber
+      ? t('workspace.vehicle.raceNumber', { number: vehicle.plateOrNumber })
+      : vehicle.plateOrNumber,
     driver ? getMemberName(driver) : t('workspace.vehicle.noDriver'),
     t('teams.eventCount', { count: vehicleEvents.length }),
   ];
