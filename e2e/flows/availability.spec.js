@@ -140,7 +140,7 @@ test('names and dates stay in view in a grid of 250 crew', async ({ createAccoun
   );
 
   await expect(page.getByText('349@crew.test')).toBeInViewport();
-  await expect(page.getByText('Finale', { exact: true })).toBeInViewport();
+  await expect(page.getByTestId('availability-dates').getByText('Finale')).toBeInViewport();
   await expect(getCell(page, '349@crew.test, Thu 2 Dec, dates not shared yet')).toBeInViewport();
   expect(await crewScrollView.locator('*').count()).toBeLessThan(1000);
 });

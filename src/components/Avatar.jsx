@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getInitials } from '../domain/text.js';
-import { radii, useColors, useTeamColors } from '../theme';
+import { getReadableTextColor, radii, useColors } from '../theme';
 import { Text } from './Text';
 
 /** A person's initials in a circle. */
@@ -17,25 +17,36 @@ export function Avatar({ name, size = 40, isMuted }) {
   );
 }
 
-/** A team's initials on its colour. */
+/** A team's initials on its exact colour. The border keeps a white or black tile visible. */
 export function TeamAvatar({ team, size = 48 }) {
-  const { mark, onMark } = useTeamColors(team.colour);
+  const colors = useColors();
   return (
     <Initials
       name={team.name}
       size={size}
       borderRadius={radii.field}
-      backgroundColor={mark}
-      textColor={onMark}
+      backgroundColor={team.colour}
+      borderColor={colors.border}
+      textColor={getReadableTextColor(team.colour)}
     />
   );
 }
 
-function Initials({ name, size, borderRadius, backgroundColor, textColor }) {
+function Initials({
+  name,
+  size,
+  borderRadius,
+  backgroundColor,
+  borderColor = backgroundColor,
+  textColor,
+}) {
   return (
     <View
       aria-hidden
-      style={[styles.frame, { width: size, height: size, borderRadius, backgroundColor }]}
+      style={[
+        styles.frame,
+        { width: size, height: size, borderRadius, backgroundColor, borderColor },
+      ]}
     >
       <Text
         variant={size > 40 ? 'rowTitle' : 'captionStrong'}
@@ -49,5 +60,5 @@ function Initials({ name, size, borderRadius, backgroundColor, textColor }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center' },
+  frame: { alignItems: 'center', justifyContent: 'center', borderWidth: 1 },
 });

@@ -9,13 +9,13 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 /** Replaces a screen whose subject was deleted or became hidden. The default wording is an event's. */
-export function MissingScreen({ title, message }) {
+export function MissingScreen({ icon = CalendarX, title, message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Screen header={<BackHeader />}>
       <EmptyState
-        icon={CalendarX}
+        icon={icon}
         title={title ?? t('common.missing.eventTitle')}
         message={message ?? t('common.missing.eventMessage')}
       >

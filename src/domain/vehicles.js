@@ -45,23 +45,12 @@ export function getVehicleValues(vehicle, eventId) {
   return { kind, label, plateOrNumber, driverMembershipId, eventIds };
 }
 
-/**
- * The change that saves the form's `values`, as an update when there is a `vehicle`. It leaves out
- * a driver or an event that is gone, because the server would reject the whole change.
- */
-export function createVehicleChange(values, { team, memberships, events, vehicle, initialValues }) {
-  const fields = vehicle
-    ? pickChangedFields(values, initialValues)
-    : { teamId: team.id, ...values };
-  if (fields.eventIds) {
-    fields.eventIds = selectEvents(events, fields.eventIds).map(event => event.id);
-  }
-  if (
-    fields.driverMembershipId &&
-    !memberships.some(({ id }) => id === fields.driverMembershipId)
-  ) {
-    fields.driverMembershipId = null;
-  }
-  const operation = vehicle ? 'update' : 'create';
-  return { entity: 'vehicle', operation, entityId: vehicle?.id ?? createId(), fields };
+/** The change that saves the form's `values`, as an update when there is a `vehicle`. */
+export function createVehicleChange(values, { teamId, vehicle, initialValues }) {
+  return {
+    entity: 'vehicle',
+    operation: vehicle ? 'update' : 'create',
+    entityId: vehicle?.id ?? createId(),
+    fields: vehicle ? pickChangedFields(values, initialValues) : { teamId, ...values },
+  };
 }

@@ -1,6 +1,7 @@
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { EditorSheet } from '../components/form/EditorSheet';
 import { SwitchField } from '../components/form/SwitchField';
 import { TextField } from '../components/form/TextField';
@@ -78,6 +79,7 @@ function InviteForm({ teamDetail }) {
         keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}
+        style={styles.emailList}
       />
       {newEmails.length > 0 && newEmails.length + existingEmails.length > 1 && (
         <Notice
@@ -95,3 +97,8 @@ function InviteForm({ teamDetail }) {
     </EditorSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long pasted list scrolls inside the field, so that the error under it stays in view.
+  emailList: { maxHeight: 160 },
+});

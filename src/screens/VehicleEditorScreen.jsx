@@ -40,7 +40,7 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
   const kind = useWatch({ control: form.control, name: 'kind' });
 
   const handleSave = async values => {
-    const context = { ...teamDetail, events, vehicle, initialValues };
+    const context = { teamId: teamDetail.team.id, vehicle, initialValues };
     await saveChanges([createVehicleChange(values, context)]);
   };
 

@@ -17,7 +17,7 @@ export function getReadableTextColor(fillColor) {
  *
  * @param {string | undefined} teamColour Absent for a personal event, which takes the brand colour.
  * @param {'light' | 'dark' | 'hero'} scheme
- * @returns {{ mark: string, onMark: string, tint: string, onTint: string, glow: string }} `mark`
+ * @returns {{ mark: string, tint: string, onTint: string, glow: string }} `mark`
  *   fills bars and dots, `tint` is a pale fill, and `glow` lights the hero panel.
  */
 export function getTeamColors(teamColour, scheme) {
@@ -39,5 +39,5 @@ export function getTeamColors(teamColour, scheme) {
     targetColor: palettes.light.hero,
     minContrast: MIN_TEXT_CONTRAST,
   });
-  return { mark, onMark: getReadableTextColor(mark), tint, onTint, glow };
+  return { mark, tint, onTint, glow };
 }

@@ -37,7 +37,7 @@ export function InviteCard({ invite, onAccepted }) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await sendRequest('decline', () => declineInvite(invite.id));
+      sendRequest('decline', () => declineInvite(invite.id));
     }
   };
 

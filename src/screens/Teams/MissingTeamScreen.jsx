@@ -1,3 +1,4 @@
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { MissingScreen } from '../../components/MissingContent';
 
@@ -6,6 +7,7 @@ export function MissingTeamScreen({ reason }) {
   const { t } = useTranslation();
   return (
     <MissingScreen
+      icon={Users}
       title={t(`teams.missing.${reason}Title`)}
       message={t(`teams.missing.${reason}Message`)}
     />

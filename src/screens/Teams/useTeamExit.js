@@ -24,7 +24,7 @@ export function useTeamExit() {
     if (!isConfirmed) {
       return;
     }
-    await sendRequest(name, async () => {
+    sendRequest(name, async () => {
       await request(team.id);
       showToast({ message: t(`teams.${name}.done`, { teamName }) });
       const params = { screen: 'TeamList', pop: true };

@@ -1,26 +1,23 @@
-import { useState } from 'react';
+import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../i18n/messages';
 
 /**
- * Tracks a request that needs a connection. `sendRequest(name, request)` never rejects:
- * `pendingName` is `name` while `request` runs, and then either `completedName` is, or
- * `errorMessage` explains the failure.
+ * Tracks one of several requests that need a connection. After `sendRequest(name, request)`,
+ * `pendingName` is `name` while `request` runs; then either `completedName` is, or `errorMessage`
+ * explains the failure.
  */
 export function useTeamRequest() {
   const { haptics } = useServices();
-  const [state, setState] = useState({});
+  const { mutate, variables, isPending, isSuccess, error } = useAction(async ({ request }) => {
+    await request();
+    haptics.notifySuccess();
+  });
 
-  async function sendRequest(name, request) {
-    setState({ pendingName: name });
-    try {
-      await request();
-      haptics.notifySuccess();
-      setState({ completedName: name });
-    } catch (error) {
-      setState({ errorMessage: getErrorMessage(error) });
-    }
-  }
-
-  return { ...state, sendRequest };
+  return {
+    pendingName: isPending ? variables.name : null,
+    completedName: isSuccess ? variables.name : null,
+    errorMessage: error && getErrorMessage(error),
+    sendRequest: (name, request) => mutate({ name, request }),
+  };
 }
