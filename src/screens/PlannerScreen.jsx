@@ -23,7 +23,6 @@ import { MonthGrid } from './Planner/MonthGrid';
 import { MonthHeader } from './Planner/MonthHeader';
 import { MonthTotals } from './Planner/MonthTotals';
 import { PlannerFooter } from './Planner/PlannerFooter';
-import { SwipePager } from './Planner/SwipePager';
 
 // Another month's rows must not scroll the calendar out of view.
 const FIXED_SCROLL_POSITION = { disabled: true };
@@ -83,9 +82,7 @@ function MonthList({ listRef, month, today, plan, onStep }) {
   const listHeader = (
     <View style={styles.listHeader}>
       <SyncBanner />
-      <SwipePager onStep={onStep}>
-        <MonthGrid month={month} today={today} weeks={plan.weeks} />
-      </SwipePager>
+      <MonthGrid month={month} today={today} weeks={plan.weeks} onStep={onStep} />
       <ConflictList key={month} conflicts={plan.conflicts} />
       {isFirstSyncPending ? <FirstSyncNotice /> : <MonthTotals totals={plan.totals} />}
       {hasEntries && (

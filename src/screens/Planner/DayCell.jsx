@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,11 +11,10 @@ import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 
 const MARK_SIZE = 12;
 
-/** A `Day` of the grid, which opens the Block editor on its date. */
-export function DayCell({ day: { date, hasConflict, travelMode }, isToday, isInMonth }) {
+/** A `Day` of the grid. It lies under the week's bars. */
+export function DayCell({ day: { date, hasConflict, travelMode }, isToday, isInMonth, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const dateColor = isInMonth ? 'text' : 'textMuted';
   const labelParts = [
     formatDate(date, 'full'),
@@ -29,7 +27,7 @@ export function DayCell({ day: { date, hasConflict, travelMode }, isToday, isInM
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       accessibilityHint={t('planner.day.hint')}
-      onPress={() => navigation.navigate('BlockEditor', { date })}
+      onPress={onPress}
       style={styles.cell}
     >
       <View style={[styles.date, isToday && styles.today]}>

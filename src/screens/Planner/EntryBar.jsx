@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,16 +13,16 @@ import { getLaneFrame, MAX_GRID_FONT_SCALE } from './gridMetrics';
 const BAR_RADIUS = 6;
 const ICON_SIZE = 12;
 
-/** A `Bar` of the grid, which opens its event or block. */
-export function EntryBar({ bar }) {
-  const { event, block } = bar.entry;
-  return event ? <EventBar bar={bar} event={event} /> : <BlockBar bar={bar} block={block} />;
+/** A `Bar` of the grid, which passes the route of its event or block to `onOpen`. */
+export function EntryBar({ bar, onOpen }) {
+  const Bar = bar.entry.event ? EventBar : BlockBar;
+  return <Bar bar={bar} onOpen={onOpen} />;
 }
 
 /** An event that the user does not attend is only outlined. */
-function EventBar({ bar, event }) {
+function EventBar({ bar, onOpen }) {
+  const { event } = bar.entry;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const colors = useColors();
   const { mark, tint } = useTeamColors(event.team?.colour);
   const isCancelled = event.status === 'cancelled';
@@ -38,12 +37,13 @@ function EventBar({ bar, event }) {
       row={event}
       labelParts={[
         event.name,
+        event.venueName,
         event.team?.name,
         event.status !== 'published' && t(`season.status.${event.status}`),
         !event.isAssigned && t('planner.notOnCrew'),
       ]}
       fillStyle={fillStyle}
-      onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+      onPress={() => onOpen('EventDetail', { eventId: event.id })}
     >
       <BarTitle color={isAttended ? 'text' : 'textMuted'} isStruckThrough={isCancelled}>
         {event.venueName || event.name}
@@ -52,9 +52,9 @@ function EventBar({ bar, event }) {
   );
 }
 
-function BlockBar({ bar, block }) {
+function BlockBar({ bar, onOpen }) {
+  const { block } = bar.entry;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const colors = useColors();
   const typeName = t(`common.blockType.${block.type}`);
   const hasRoomForText = bar.columnCount > 1;
@@ -65,7 +65,7 @@ function BlockBar({ bar, block }) {
       row={block}
       labelParts={[typeName]}
       fillStyle={[{ backgroundColor: colors.border }, !hasRoomForText && styles.centered]}
-      onPress={() => navigation.navigate('BlockEditor', { blockId: block.id })}
+      onPress={() => onOpen('BlockEditor', { blockId: block.id })}
     >
       {hasRoomForText ? (
         <BarTitle color="textMuted">{typeName}</BarTitle>

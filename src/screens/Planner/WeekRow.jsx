@@ -14,7 +14,7 @@ import { getLaneFrame, getLaneTop, MAX_GRID_FONT_SCALE } from './gridMetrics';
 const MAX_LANE_COUNT = 4;
 
 /** Seven days with their bars. In a crowded week the last lane counts the rest and reveals them. */
-export function WeekRow({ week, month, today }) {
+export function WeekRow({ week, month, today, onOpen }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [expandedStartDate, setExpandedStartDate] = useState(null);
@@ -50,12 +50,13 @@ export function WeekRow({ week, month, today }) {
           day={day}
           isToday={day.date === today}
           isInMonth={getMonth(day.date) === month}
+          onPress={() => onOpen('BlockEditor', { date: day.date })}
         />
       ))}
       {week.bars
         .filter(bar => bar.laneIndex < barLaneCount)
         .map(bar => (
-          <EntryBar key={bar.entry.key} bar={bar} />
+          <EntryBar key={bar.entry.key} bar={bar} onOpen={onOpen} />
         ))}
       {countHiddenBars(week, barLaneCount).map(renderHiddenCount)}
     </View>

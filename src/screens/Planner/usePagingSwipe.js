@@ -1,7 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { spacing } from '../../theme';
+import { usePanGesture } from 'react-native-gesture-handler';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 const ACTIVATION_DISTANCE = 14;
 const STEP_DISTANCE = 56;
@@ -10,8 +8,8 @@ const PROJECTION_SECONDS = 0.1;
 const SLIDE_DISTANCE = 96;
 const SLIDE_DURATION_MS = 180;
 
-/** Lets `children` follow a sideways swipe, then calls `onStep` with 1 (next) or -1 (previous). */
-export function SwipePager({ onStep, children }) {
+/** `slideStyle` follows a sideways swipe, which ends in `onStep` with 1 (next) or -1 (previous). */
+export function usePagingSwipe(onStep) {
   const translateX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
 
@@ -31,15 +29,5 @@ export function SwipePager({ onStep, children }) {
     },
   });
 
-  return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={slideStyle}>{children}</Animated.View>
-      </View>
-    </GestureDetector>
-  );
+  return { panGesture, slideStyle, isSliding: () => translateX.get() !== 0 };
 }
-
-const styles = StyleSheet.create({
-  viewport: { marginHorizontal: -spacing.edge, overflow: 'hidden' },
-});

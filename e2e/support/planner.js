@@ -1,0 +1,35 @@
+export function openPlanner(page) {
+  return page.getByRole('tab', { name: 'Planner' }).click();
+}
+
+/** The Planner's cell for a date written as `Mon 3 May 2027`. */
+export function getDayCell(page, dateText) {
+  return page.getByRole('button', { name: new RegExp(`^${dateText}`) });
+}
+
+/** The date, time, zone or selection field labelled `label` in the topmost sheet. */
+export function getPickerField(page, label) {
+  return page
+    .getByRole('dialog')
+    .last()
+    .getByRole('button', { name: new RegExp(`^${label}: `) });
+}
+
+export async function pickValue(phone, label, value) {
+  await getPickerField(phone.page, label).click();
+  await phone.confirmPicker(value);
+}
+
+/** Enters both ends of a leg in its open editor, on the dates that the editor proposes. */
+export async function fillLeg(phone, { from, departTime, to, arriveTime }) {
+  await phone.page.getByRole('textbox', { name: 'From', exact: true }).fill(from);
+  await pickValue(phone, 'Departure time', departTime);
+  await phone.page.getByRole('textbox', { name: 'To', exact: true }).fill(to);
+  await pickValue(phone, 'Arrival time', arriveTime);
+}
+
+/** Scrolls the Planner's list, which mounts only the rows near the viewport. */
+export async function scrollPlanner(page, distance) {
+  await page.mouse.move(195, 600);
+  await page.mouse.wheel(0, distance);
+}
