@@ -5,8 +5,9 @@ import { migrateDatabase } from '../../src/database/migrateDatabase.js';
 import { createPool } from '../../src/database/pool.js';
 import { createLogger } from '../../src/logger.js';
 
-const ADMIN_URL =
-  process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/postgres';
+const SERVER_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432';
+// The database that DATABASE_URL names may not exist yet.
+const ADMIN_URL = Object.assign(new URL(SERVER_URL), { pathname: '/postgres' }).href;
 // duplicate_object, or unique_violation when another test file creates the role concurrently.
 const ROLE_EXISTS_CODES = ['42710', '23505'];
 
