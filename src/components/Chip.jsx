@@ -44,7 +44,12 @@ export function ChipRow({ children }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: 36,
     maxWidth: 240,

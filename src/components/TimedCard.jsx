@@ -41,7 +41,7 @@ export function TimedCard({
           </BadgeRow>
         )}
       </View>
-      {!isLargeText && <Icon source={icon} color="textMuted" size={18} />}
+      {icon && !isLargeText && <Icon source={icon} color="textMuted" size={18} />}
     </Card>
   );
 }

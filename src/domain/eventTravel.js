@@ -5,11 +5,26 @@ export function listPlannedLegs({ team, travelLegs }) {
   return team ? travelLegs.filter(leg => leg.teamId) : travelLegs;
 }
 
-/** @returns {{ leg: object, headingDate: string | null }[]} A date on the first leg of each day. */
-export function addDepartureHeadings(legs) {
-  const dates = legs.map(leg => getLocalDate(leg.departAt, leg.departTz));
-  return legs.map((leg, legIndex) => ({
-    leg,
-    headingDate: dates[legIndex] === dates[legIndex - 1] ? null : dates[legIndex],
-  }));
+/**
+ * Groups the legs of people who travel together, by local departure date and then in the order of
+ * `legs`. Self-entered legs are never grouped.
+ *
+ * @returns {{ key: string, date: string, isFirstOfDate: boolean, legs: object[] }[]}
+ */
+export function groupLegsByJourney(legs) {
+  const journeys = new Map();
+  for (const leg of legs) {
+    const { id, membershipId, mode, fromText, toText, departAt, departTz, arriveAt } = leg;
+    const key = membershipId ? JSON.stringify([mode, fromText, toText, departAt, arriveAt]) : id;
+    if (!journeys.has(key)) {
+      journeys.set(key, { key, date: getLocalDate(departAt, departTz), legs: [] });
+    }
+    journeys.get(key).legs.push(leg);
+  }
+  return [...journeys.values()]
+    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+    .map((journey, index, sorted) => ({
+      ...journey,
+      isFirstOfDate: journey.date !== sorted[index - 1]?.date,
+    }));
 }

@@ -40,9 +40,9 @@ export function listCrewWithoutRoom(eventDetail) {
 }
 
 /** `Room 12` gives `Room 13`. Any other note is about its own room, so it gives `''`. */
-export function getNextRoomNote(note) {
+export function getNextRoomNote(note, step = 1) {
   const [, label, digits] = note.match(/^([^\d\s]{0,12} ?)(\d{1,4})$/) ?? [];
-  return digits ? `${label}${String(Number(digits) + 1).padStart(digits.length, '0')}` : '';
+  return digits ? `${label}${String(Number(digits) + step).padStart(digits.length, '0')}` : '';
 }
 
 /** The first line of the room's note, or else the hotel's name. */

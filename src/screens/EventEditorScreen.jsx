@@ -107,7 +107,12 @@ function NameAndDateFields({ form }) {
 
   return (
     <>
-      <TextField name="name" label={t('event.editor.name')} autoCapitalize="words" />
+      <TextField
+        name="name"
+        label={t('event.editor.name')}
+        placeholder={t('event.editor.namePlaceholder')}
+        autoCapitalize="words"
+      />
       <FieldRow>
         <DateField
           name="startDate"

@@ -35,13 +35,12 @@ export function EventItemsScreen({ route }) {
 function EventItems({ eventDetail, entity }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { event, team, assignments } = eventDetail;
+  const { event, team } = eventDetail;
   const timeline = useMemo(() => buildTimeline(eventDetail), [eventDetail]);
   const dayTabs = listDayTabs(event, timeline);
   const rows = eventDetail[ROWS_KEY_BY_ENTITY[entity]];
   const [date, setDate] = useOpenDay({ event, dayTabs, rows });
   const items = listDayItems(timeline, { date }).filter(item => item.entity === entity);
-  const crewIds = new Set(assignments.map(({ membershipId }) => membershipId));
   const offsets = listDayOffsets(date, { venueTz: event.venueTz, timeZone: event.venueTz });
   const context = team ? 'team' : 'personal';
   const canPaste = entity === 'session';
@@ -95,7 +94,6 @@ function EventItems({ eventDetail, entity }) {
           item={item}
           date={date}
           eventDetail={eventDetail}
-          crewIds={crewIds}
           onPress={() => openEditor({ itemId: item.id })}
         />
       )}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditableEvent } from '../components/EditableEvent';
+import { AddedNotice } from '../components/form/AddedNotice';
 import { EditorSheet } from '../components/form/EditorSheet';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { MissingSheet } from '../components/MissingContent';
-import { showToast } from '../components/Toast';
 import { createId } from '../domain/createId.js';
 import { createNewcomerAssignments } from '../domain/crewAssignments.js';
 import {
@@ -14,6 +14,7 @@ import {
   getNewHotelValues,
   getNextRoomValues,
   hotelFormSchema,
+  listNewRooms,
 } from '../domain/forms/hotelForm.js';
 import { getRoomLabel } from '../domain/rooms.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
@@ -42,29 +43,36 @@ function HotelForm({ eventDetail, hotelId, templateId }) {
   const saveChanges = useSaveChanges();
   const { event, team, hotels } = eventDetail;
   const [room] = useState(() => hotels.find(({ id }) => id === hotelId));
-  const [template, setTemplate] = useState(() => hotels.find(({ id }) => id === templateId));
+  const [template] = useState(() => hotels.find(({ id }) => id === templateId));
+  const [addedRooms, setAddedRooms] = useState([]);
   const form = useEditorForm({
     schema: hotelFormSchema,
     defaultValues: getInitialValues(eventDetail, { room, template }),
   });
-  const knownRoom = room ?? template;
+  const knownRoom = room ?? addedRooms.at(-1) ?? template;
   const subject = team && knownRoom && !room?.isWholeCrew ? 'room' : 'hotel';
 
-  const saveRoom = async values => {
-    const fields = { ...getHotelFields(values), eventId: event.id };
-    await saveChanges([
-      ...createNewcomerAssignments(eventDetail, fields.memberIds, room?.memberIds),
-      ...(room
-        ? createHotelUpdates(values, { room, hotels })
-        : [{ entity: 'hotel', operation: 'create', entityId: createId(), fields }]),
+  const saveRoom = values => {
+    const roomChanges = room
+      ? createHotelUpdates(values, { room, hotels })
+      : listNewRooms(values).map(fields => ({
+          entity: 'hotel',
+          operation: 'create',
+          entityId: createId(),
+          fields: { ...fields, eventId: event.id },
+        }));
+    const { memberIds } = getHotelFields(values);
+    return saveChanges([
+      ...createNewcomerAssignments(eventDetail, memberIds, room?.memberIds),
+      ...roomChanges,
     ]);
   };
 
   const saveAndAddRoom = async values => {
     await saveRoom(values);
-    form.reset(getNextRoomValues(values));
-    setTemplate({ ...values, id: createId() });
-    showToast({ message: t('event.added', { name: getRoomLabel(values) }) });
+    const lastRoom = listNewRooms(values).at(-1);
+    form.reset(getNextRoomValues(lastRoom));
+    setAddedRooms([...addedRooms, lastRoom]);
     return false;
   };
 
@@ -75,7 +83,7 @@ function HotelForm({ eventDetail, hotelId, templateId }) {
   return (
     <EditorSheet
       form={form}
-      contentKey={template?.id}
+      contentKey={addedRooms.length}
       eyebrow={subject === 'room' ? knownRoom.name : event.name}
       title={t(room ? 'event.hotel.editTitle' : 'event.hotel.newTitle', { context: subject })}
       onSave={saveRoom}
@@ -94,6 +102,7 @@ function HotelForm({ eventDetail, hotelId, templateId }) {
         }
       }
     >
+      {addedRooms.length > 0 && <AddedNotice name={getRoomLabel(knownRoom)} />}
       {subject === 'hotel' && stayFields}
       <RoomFields eventDetail={eventDetail} roomId={hotelId} />
       {subject === 'room' && stayFields}

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EditableEvent } from '../components/EditableEvent';
+import { AddedNotice } from '../components/form/AddedNotice';
 import { EditorSheet } from '../components/form/EditorSheet';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { MissingSheet } from '../components/MissingContent';
-import { showToast } from '../components/Toast';
 import { createNewcomerAssignments } from '../domain/crewAssignments.js';
 import { createFollowingItem, createItemOnDate } from '../domain/forms/itemDefaults.js';
 import {
@@ -51,7 +51,7 @@ function ItemLoader({ eventDetail, entity, itemId, date = eventDetail.event.star
 function ItemForm({ eventDetail, entity, item, timeZone }) {
   const { t } = useTranslation();
   const saveChanges = useSaveChanges();
-  const [addedCount, setAddedCount] = useState(0);
+  const [addedTitles, setAddedTitles] = useState([]);
   const form = useEditorForm({
     schema: createItemFormSchema(entity, timeZone),
     defaultValues: getItemValues(entity, item, timeZone),
@@ -81,15 +81,14 @@ function ItemForm({ eventDetail, entity, item, timeZone }) {
       // The next meal of a daily plan is daily too, until dinner has completed the day.
       isRepeatedDaily: isRepeatedDaily && entity === 'meal' && nextItem.kind !== 'breakfast',
     });
-    setAddedCount(addedCount + 1);
-    showToast({ message: t('event.added', { name: getItemTitle(savedItem) }) });
+    setAddedTitles([...addedTitles, getItemTitle(savedItem)]);
     return false;
   };
 
   return (
     <EditorSheet
       form={form}
-      contentKey={addedCount}
+      contentKey={addedTitles.length}
       eyebrow={t('event.item.eyebrow', { city: getZoneCity(timeZone) })}
       title={t(isNew ? `event.${entity}.newTitle` : `event.${entity}.editTitle`)}
       onSave={saveItem}
@@ -105,6 +104,7 @@ function ItemForm({ eventDetail, entity, item, timeZone }) {
         }
       }
     >
+      {addedTitles.length > 0 && <AddedNotice name={addedTitles.at(-1)} />}
       <ItemFields entity={entity} eventDetail={eventDetail} timeZone={timeZone} isNew={isNew} />
     </EditorSheet>
   );

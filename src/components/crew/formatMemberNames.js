@@ -20,3 +20,13 @@ export function formatMemberNames(
     count: names.length - shownNames.length,
   });
 }
+
+/** Names those of `membershipIds` who are not on the event's crew, and so cannot see their row. */
+export function formatAbsentCrew({ memberships, assignments }, membershipIds) {
+  const crewIds = new Set(assignments.map(({ membershipId }) => membershipId));
+  const names = formatMemberNames(
+    memberships,
+    membershipIds.filter(id => !crewIds.has(id)),
+  );
+  return names && i18n.t('event.crew.absent', { names });
+}

@@ -3,12 +3,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { formatDate } from '../../domain/dateFormat.js';
 import { getLocalDate } from '../../domain/time.js';
 import { useServices } from '../../hooks/useServices';
 import { PickerField } from './PickerField';
 
 const DEFAULT_PICKER_TIME = '09:00';
+// On a narrower screen, a date in half a row fits on one line only without its icon.
+const MIN_ICON_SCREEN_WIDTH = 375;
 
 /**
  * Binds the form value `name`, a `YYYY-MM-DD` string or `''`. While it is empty the picker opens on
@@ -17,10 +20,11 @@ const DEFAULT_PICKER_TIME = '09:00';
 export function DateField({ dateStyle = 'full', pickerDefault, ...fieldProps }) {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const { width } = useWindowDimensions();
   return (
     <NativePickerField
       mode="date"
-      icon={CalendarDays}
+      icon={width >= MIN_ICON_SCREEN_WIDTH ? CalendarDays : null}
       placeholder={t('common.chooseDate')}
       pickerDefault={pickerDefault || getLocalDate(clock.getNow(), clock.getTimeZone())}
       formatValue={date => formatDate(date, dateStyle)}

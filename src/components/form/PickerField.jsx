@@ -39,7 +39,7 @@ export function PickerField({
         >
           {shownText}
         </Text>
-        <Icon source={icon} color="textMuted" size={18} />
+        {icon && <Icon source={icon} color="textMuted" size={18} />}
       </Touchable>
     </FieldFrame>
   );

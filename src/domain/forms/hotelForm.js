@@ -3,11 +3,15 @@ import { hotelFieldsSchema } from '../../api/generated/schemas.js';
 import { getNextRoomNote, isSameHotel } from '../rooms.js';
 import { pickChangedFields } from '../rowChanges.js';
 
-const OTHER_ROOM_VALUES = { shouldShareHotel: true, shouldShareDates: false };
+const OPTION_VALUES = { shouldShareHotel: true, shouldShareDates: false, roomSize: null };
 
 export const hotelFormSchema = hotelFieldsSchema
   .omit({ eventId: true })
-  .extend({ shouldShareHotel: z.boolean(), shouldShareDates: z.boolean() })
+  .extend({
+    shouldShareHotel: z.boolean(),
+    shouldShareDates: z.boolean(),
+    roomSize: z.number().nullable(),
+  })
   .superRefine(({ checkIn, checkOut }, context) => {
     if (checkOut < checkIn) {
       const params = { messageKey: 'event.hotel.checkOutTooEarly' };
@@ -16,7 +20,7 @@ export const hotelFormSchema = hotelFieldsSchema
   });
 
 export function getHotelValues({ name, address, checkIn, checkOut, note, memberIds, isWholeCrew }) {
-  return { name, address, checkIn, checkOut, note, memberIds, isWholeCrew, ...OTHER_ROOM_VALUES };
+  return { name, address, checkIn, checkOut, note, memberIds, isWholeCrew, ...OPTION_VALUES };
 }
 
 /** An event's first hotel is the whole crew's until the user says otherwise. */
@@ -41,6 +45,26 @@ export function getNextRoomValues(room) {
 export function getHotelFields({ name, address, checkIn, checkOut, note, memberIds, isWholeCrew }) {
   const occupants = { isWholeCrew, memberIds: isWholeCrew ? [] : memberIds };
   return { name, address, checkIn, checkOut, note, ...occupants };
+}
+
+/** The occupants of each room: `roomSize` at a time in the order picked, or everyone together. */
+export function splitOccupants({ memberIds, roomSize }) {
+  if (!roomSize || memberIds.length === 0) {
+    return [memberIds];
+  }
+  return Array.from({ length: Math.ceil(memberIds.length / roomSize) }, (_, roomIndex) =>
+    memberIds.slice(roomIndex * roomSize, (roomIndex + 1) * roomSize),
+  );
+}
+
+/** The fields of each room that `values` add. A room number counts up; any other note is copied. */
+export function listNewRooms(values) {
+  const fields = getHotelFields(values);
+  return splitOccupants({ ...values, ...fields }).map((memberIds, roomIndex) => ({
+    ...fields,
+    memberIds,
+    note: getNextRoomNote(fields.note, roomIndex) || fields.note,
+  }));
 }
 
 export function listOtherRooms(hotels, room) {

@@ -4,6 +4,7 @@ import {
   getHotelValues,
   getNextRoomValues,
   hotelFormSchema,
+  listNewRooms,
 } from './hotelForm.js';
 
 const ROOM = {
@@ -38,6 +39,32 @@ it('copies the hotel and dates into an empty next room', () => {
     note: 'Room 13',
     memberIds: [],
     isWholeCrew: false,
+  });
+});
+
+describe('listNewRooms', () => {
+  const listRooms = edits =>
+    listNewRooms({ ...getHotelValues(ROOM), memberIds: ['cy', 'ada', 'ben'], ...edits }).map(
+      room => [room.note, room.memberIds],
+    );
+
+  it('keeps a group in one row', () => {
+    expect(listRooms()).toEqual([['Room 12', ['cy', 'ada', 'ben']]]);
+  });
+
+  it('pairs people in the order picked, counting the room number up', () => {
+    expect(listRooms({ roomSize: 2 })).toEqual([
+      ['Room 12', ['cy', 'ada']],
+      ['Room 13', ['ben']],
+    ]);
+  });
+
+  it('copies a note that is not a room number', () => {
+    expect(listRooms({ roomSize: 2, note: 'Prepaid' })[1]).toEqual(['Prepaid', ['ben']]);
+  });
+
+  it('makes one row for the whole crew, whatever was picked before', () => {
+    expect(listRooms({ roomSize: 1, isWholeCrew: true })).toEqual([['Room 12', []]]);
   });
 });
 

@@ -28,7 +28,12 @@ export function VenueFields({ children }) {
   return (
     <>
       <View>
-        <TextField name="venueName" label={t('event.venue.name')} autoCapitalize="words" />
+        <TextField
+          name="venueName"
+          label={t('event.venue.name')}
+          placeholder={t('event.venue.namePlaceholder')}
+          autoCapitalize="words"
+        />
         {venues.length > 0 && (
           <ChipRow>
             {venues.map(venue => (

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QueuedBadge } from '../../components/Badge';
-import { formatMemberNames } from '../../components/crew/formatMemberNames';
+import { formatAbsentCrew, formatMemberNames } from '../../components/crew/formatMemberNames';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -21,23 +21,18 @@ function getNotePreview(note) {
 /** One hotel and its `rooms`. `onOpenEditor` receives the params of the hotel editor. */
 export function HotelGroup({ rooms, eventDetail, onOpenEditor }) {
   const { t } = useTranslation();
-  const { team, memberships, assignments } = eventDetail;
+  const { team, memberships } = eventDetail;
   const [{ name, address }] = rooms;
-  const crewIds = new Set(assignments.map(({ membershipId }) => membershipId));
 
   const renderRoom = room => {
     const dates = formatDateRange({ startDate: room.checkIn, endDate: room.checkOut });
-    const absentNames = formatMemberNames(
-      memberships,
-      room.memberIds.filter(id => !crewIds.has(id)),
-    );
     const occupants = room.isWholeCrew
       ? t('event.crew.whole')
       : formatMemberNames(memberships, room.memberIds) || t('event.hotel.nobody');
     const details = [
       getNotePreview(room.note),
       team && dates,
-      absentNames && t('event.crew.absent', { names: absentNames }),
+      formatAbsentCrew(eventDetail, room.memberIds),
     ];
     return (
       <ListRow

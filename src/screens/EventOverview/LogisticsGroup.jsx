@@ -14,7 +14,7 @@ import { useBusyRanges } from '../../hooks/useBusyRanges';
 
 const VEHICLE_KINDS = ['racecar', 'truck'];
 
-/** Crew, hotels, travel and vehicles. A personal event has only hotels and travel. */
+/** A personal event has no crew or vehicles. An empty list is skipped in favour of its editor. */
 export function LogisticsGroup({ eventDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -37,7 +37,8 @@ export function LogisticsGroup({ eventDetail }) {
     return count > 0 ? [t(`event.vehicles.${kind}Count`, { count })] : [];
   }).join(', ');
 
-  const openRoute = routeName => navigation.navigate(routeName, { eventId: event.id });
+  const openRoute = (routeName, params) =>
+    navigation.navigate(routeName, { eventId: event.id, ...params });
 
   return (
     <ListGroup label={t(team ? 'event.overview.logistics' : 'event.overview.personalLogistics')}>
@@ -66,13 +67,17 @@ export function LogisticsGroup({ eventDetail }) {
           )
         }
         value={roomlessCount > 0 ? undefined : hotelSummary || addLabel}
-        onPress={() => openRoute('EventHotels')}
+        onPress={() => openRoute(hotels.length > 0 ? 'EventHotels' : 'HotelEditor')}
       />
       <ListRow
         icon={Plane}
         title={t('event.travel.title')}
         value={legCount > 0 ? t('event.travel.legCount', { count: legCount }) : addLabel}
-        onPress={() => openRoute('EventTravel')}
+        onPress={() =>
+          legCount > 0
+            ? openRoute('EventTravel')
+            : openRoute('TravelLegEditor', { isTeamBooking: Boolean(team) })
+        }
       />
       {team && (
         <ListRow

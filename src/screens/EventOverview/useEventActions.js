@@ -47,9 +47,10 @@ export function useEventActions({ event, team }) {
       return saveStatus(team && !event.publishedAt ? 'draft' : 'published');
     },
     async deleteEvent() {
-      const isConfirmed = await confirmAction('delete', { isDestructive: true });
-      if (isConfirmed && (await saveImmediately([{ ...target, operation: 'delete' }]))) {
+      if (await confirmAction('delete', { isDestructive: true })) {
+        // Leaving first keeps the event's screens from reporting that it has gone.
         navigation.popToTop();
+        await saveImmediately([{ ...target, operation: 'delete' }]);
       }
     },
   };

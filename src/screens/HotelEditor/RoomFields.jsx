@@ -10,6 +10,7 @@ import { listEventCrew, toggleIds } from '../../domain/eventCrew.js';
 import { getMemberName } from '../../domain/members.js';
 import { getRoomLabel } from '../../domain/rooms.js';
 import { spacing } from '../../theme';
+import { RoomSizeField } from './RoomSizeField';
 
 const MAX_CHIP_COUNT = 30;
 
@@ -44,6 +45,7 @@ function Occupants({ eventDetail, roomId }) {
       .flatMap(hotel => hotel.memberIds.map(id => [id, hotel])),
   );
   const candidates = listEventCrew(eventDetail).filter(({ id }) => !otherRoomByMemberId.has(id));
+  const candidateIds = candidates.map(({ id }) => id);
 
   const getRemark = ({ id }) => {
     const room = otherRoomByMemberId.get(id);
@@ -52,19 +54,20 @@ function Occupants({ eventDetail, roomId }) {
 
   return (
     <View style={styles.occupants}>
-      <CrewField
-        name="memberIds"
-        label={t('event.hotel.occupants')}
-        placeholder={t('event.hotel.nobody')}
-        eventDetail={eventDetail}
-        getRemark={getRemark}
-      />
+      {!roomId && <RoomSizeField />}
       {candidates.length > 0 && (
         <View>
-          <Text variant="caption" color="textMuted">
-            {t('event.hotel.candidates', { count: candidates.length })}
+          <Text variant="label" color="textMuted">
+            {t('event.hotel.candidates')}
           </Text>
           <View style={styles.chips}>
+            {candidates.length > 2 && (
+              <Chip
+                label={t('event.hotel.allCandidates', { count: candidates.length })}
+                isSelected={candidateIds.every(id => field.value.includes(id))}
+                onPress={() => field.onChange(toggleIds(field.value, candidateIds))}
+              />
+            )}
             {candidates.slice(0, MAX_CHIP_COUNT).map(member => (
               <Chip
                 key={member.id}
@@ -76,6 +79,13 @@ function Occupants({ eventDetail, roomId }) {
           </View>
         </View>
       )}
+      <CrewField
+        name="memberIds"
+        label={t('event.hotel.occupants')}
+        placeholder={t('event.hotel.nobody')}
+        eventDetail={eventDetail}
+        getRemark={getRemark}
+      />
     </View>
   );
 }

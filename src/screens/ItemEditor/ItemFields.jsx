@@ -4,6 +4,7 @@ import { CrewField } from '../../components/crew/CrewField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { formatDate } from '../../domain/dateFormat.js';
+import { ROWS_KEY_BY_ENTITY } from '../../domain/timeline.js';
 import { ItemTimeFields } from './ItemTimeFields';
 import { MealKindField, SessionKindField } from './KindFields';
 import { SuggestingTextField } from './SuggestingTextField';
@@ -13,6 +14,10 @@ export function ItemFields({ entity, eventDetail, timeZone, isNew }) {
   const { t } = useTranslation();
   const startDate = useWatch({ name: 'startDate' });
   const { event, team, sessions, scheduleItems, meals } = eventDetail;
+  const locationRows =
+    entity === 'session'
+      ? sessions
+      : [...eventDetail[ROWS_KEY_BY_ENTITY[entity]], ...scheduleItems, ...meals];
   const isMeal = entity === 'meal';
   const canRepeat = isNew && entity !== 'session' && startDate < event.endDate;
 
@@ -35,7 +40,7 @@ export function ItemFields({ entity, eventDetail, timeZone, isNew }) {
         isOptional
         name="location"
         label={t('event.item.location')}
-        suggestions={[...meals, ...scheduleItems, ...sessions].map(row => row.location)}
+        suggestions={locationRows.map(row => row.location)}
       />
       {canRepeat && (
         <SwitchField
@@ -64,7 +69,7 @@ function listTitleSuggestions(entity, { sessions, scheduleItems }, t) {
     : [...commonTitles, ...scheduleItems.map(item => item.title)];
 }
 
-/** An item whose last assignee left the team is nobody's until the manager decides. */
+/** An item that has lost all its assignees is nobody's until the manager decides. */
 function AssigneeFields({ eventDetail }) {
   const { t } = useTranslation();
   const { defaultValues } = useFormState();
@@ -74,7 +79,7 @@ function AssigneeFields({ eventDetail }) {
       <CrewField
         name="assigneeIds"
         label={t('event.item.assignees')}
-        placeholder={t(needsAssignee ? 'event.item.assigneeLeft' : 'event.crew.whole')}
+        placeholder={t(needsAssignee ? 'event.item.needsAssignee' : 'event.crew.whole')}
         eventDetail={eventDetail}
         dateRange={{ startDate, endDate: endDate > startDate ? endDate : startDate }}
       />

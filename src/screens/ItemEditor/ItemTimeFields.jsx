@@ -49,8 +49,8 @@ export function ItemTimeFields({ entity, event, timeZone }) {
         <WallTimeField
           name="start"
           timeZone={timeZone}
-          dateLabel={t('event.startDate')}
-          timeLabel={t('event.item.startTime')}
+          dateLabel={t(entity === 'meal' ? 'event.item.date' : 'event.startDate')}
+          timeLabel={t(entity === 'meal' ? 'event.item.time' : 'event.item.startTime')}
           onPick={handleStartPick}
         />
         {!isDateInRange(values.startDate, event) && (

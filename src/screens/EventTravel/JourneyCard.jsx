@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { formatAbsentCrew, formatMemberNames } from '../../components/crew/formatMemberNames';
+import { ICON_BY_TRAVEL_MODE } from '../../components/entityIcons';
+import { TimedCard } from '../../components/TimedCard';
+import { formatDuration } from '../../domain/dateFormat.js';
+import { getMinutesBetween } from '../../domain/time.js';
+import { formatTabTime } from '../../domain/timeline.js';
+import { getLegTitle } from '../../i18n/rowTitles';
+
+/** The legs of everyone on one journey. Each end shows in its own zone. */
+export function JourneyCard({ journey: { date, legs }, eventDetail, onPress }) {
+  const { t } = useTranslation();
+  const [leg] = legs;
+  const travellerIds = legs.map(({ membershipId }) => membershipId);
+  const facts = [
+    t(`common.travelMode.${leg.mode}`),
+    formatDuration(getMinutesBetween(leg.departAt, leg.arriveAt)),
+    legs.every(({ bookingRef }) => bookingRef === leg.bookingRef) && leg.bookingRef,
+  ];
+
+  return (
+    <TimedCard
+      startText={formatTabTime(leg.departAt, { timeZone: leg.departTz, tabDate: date })}
+      endText={formatTabTime(leg.arriveAt, { timeZone: leg.arriveTz, tabDate: date })}
+      icon={ICON_BY_TRAVEL_MODE[leg.mode]}
+      title={getLegTitle(leg)}
+      details={[
+        formatMemberNames(eventDetail.memberships, travellerIds),
+        facts.filter(Boolean).join(' · '),
+      ]}
+      warning={formatAbsentCrew(eventDetail, travellerIds)}
+      isQueued={legs.some(({ isQueued }) => isQueued)}
+      onPress={onPress}
+    />
+  );
+}
