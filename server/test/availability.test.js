@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { buildCreate, buildUpdate } from './support/builders.js';
 import { useSyncServer } from './support/syncServer.js';
 
@@ -38,14 +38,14 @@ async function pullEveryScope() {
 }
 
 describe('busy dates', () => {
-  test('has one row for each date of overlapping blocks', async () => {
+  it('has one row for each date of overlapping blocks', async () => {
     await createBlock('2027-05-03', '2027-05-04');
     await createBlock('2027-05-04', '2027-05-05');
 
     expect(await listBusyDates()).toEqual(['2027-05-03', '2027-05-04', '2027-05-05']);
   });
 
-  test('merges adjacent blocks into one range', async () => {
+  it('merges adjacent blocks into one range', async () => {
     await createBlock('2027-05-03', '2027-05-05');
     await createBlock('2027-05-06', '2027-05-06');
     await createBlock('2027-05-08', '2027-05-08');
@@ -53,14 +53,14 @@ describe('busy dates', () => {
     expect(await pullRanges(2027)).toEqual(['2027-05-03/2027-05-06', '2027-05-08/2027-05-08']);
   });
 
-  test('splits a range at the new year', async () => {
+  it('splits a range at the new year', async () => {
     await createBlock('2020-12-30', '2021-01-02');
 
     expect(await pullRanges(2020)).toEqual(['2020-12-30/2020-12-31']);
     expect(await pullRanges(2021)).toEqual(['2021-01-01/2021-01-02']);
   });
 
-  test('ignores events and deleted blocks', async () => {
+  it('ignores events and deleted blocks', async () => {
     await crew.create('event');
     await crew.delete('personalBlock', await crew.create('personalBlock'));
 
@@ -71,13 +71,13 @@ describe('busy dates', () => {
 describe('scopes', () => {
   const currentYear = new Date().getUTCFullYear();
 
-  test('cover the current year, the next year and each year with a busy date', async () => {
+  it('cover the current year, the next year and each year with a busy date', async () => {
     await createBlock('2020-05-03', '2020-05-05');
 
     expect(await listAvailabilityYears(manager)).toEqual([2020, currentYear, currentYear + 1]);
   });
 
-  test('follow a block that moves to another year', async () => {
+  it('follow a block that moves to another year', async () => {
     const id = await createBlock('2020-05-03', '2020-05-05');
 
     await crew.update('personalBlock', id, { startDate: '2021-05-03', endDate: '2021-05-05' });
@@ -85,7 +85,7 @@ describe('scopes', () => {
     expect(await listAvailabilityYears(manager)).toEqual([2021, currentYear, currentYear + 1]);
   });
 
-  test('change version when a block gets another date', async () => {
+  it('change version when a block gets another date', async () => {
     const key = `availability:${team.teamId}:2027`;
     const id = await createBlock('2027-05-03', '2027-05-05');
     const before = await manager.pullManifest();
@@ -95,7 +95,7 @@ describe('scopes', () => {
     expect((await manager.pullManifest())[key]).not.toBe(before[key]);
   });
 
-  test('do not exist for crew', async () => {
+  it('do not exist for crew', async () => {
     await crew.create('personalBlock');
 
     expect(await listAvailabilityYears(crew)).toEqual([]);
@@ -103,7 +103,7 @@ describe('scopes', () => {
 });
 
 describe('members who are not active', () => {
-  test.each([
+  it.each([
     ['an invited', null],
     ['a declined', 'decline'],
   ])('shares no busy date of %s member', async (description, answer) => {
@@ -114,7 +114,7 @@ describe('members who are not active', () => {
     expect(await pullRanges(2020)).toBeUndefined();
   });
 
-  test('shares no busy date of a removed member', async () => {
+  it('shares no busy date of a removed member', async () => {
     await createBlock('2020-05-03', '2020-05-05');
 
     await manager.update('membership', crew.membershipId, { status: 'removed' });
@@ -123,7 +123,7 @@ describe('members who are not active', () => {
     expect(await pullRanges(2020)).toBeUndefined();
   });
 
-  test('refuses a manager who creates or updates a membership as active', async () => {
+  it('refuses a manager who creates or updates a membership as active', async () => {
     const invitee = await server.addMember(team, { answer: null });
     const invite = { teamId: team.teamId, inviteEmail: 'new@example.com' };
 
@@ -136,7 +136,7 @@ describe('members who are not active', () => {
     expect(results.map(result => result.statusCode)).toEqual([403, 403, 403]);
   });
 
-  test("runs a manager's predicate on no date of a non-member", async () => {
+  it("runs a manager's predicate on no date of a non-member", async () => {
     const stranger = await server.createUser();
     await stranger.create('personalBlock');
 
@@ -164,20 +164,20 @@ describe('the private fields of a block', () => {
     privatePattern = new RegExp(`workshop|interview-7f3a9c|(?<=")(09:41|16:23)|${blockId}`);
   });
 
-  test("appear in none of the manager's scopes", async () => {
+  it("appear in none of the manager's scopes", async () => {
     const text = JSON.stringify(await pullEveryScope());
 
     expect(text).toContain('2027-05-03');
     expect(text).not.toMatch(privatePattern);
   });
 
-  test("appear in none of the manager's export", async () => {
+  it("appear in none of the manager's export", async () => {
     const { text } = await manager.post('/account/export').expect(200);
 
     expect(text).not.toMatch(privatePattern);
   });
 
-  test('appear in no table or view that the manager can read', async () => {
+  it('appear in no table or view that the manager can read', async () => {
     const relations = await manager.querySql(
       `SELECT oid::regclass::text AS name FROM pg_class
        WHERE relnamespace = 'public'::regnamespace AND relkind IN ('r', 'v')
@@ -191,7 +191,7 @@ describe('the private fields of a block', () => {
     expect(JSON.stringify(rows)).not.toMatch(privatePattern);
   });
 
-  test("leave the manager's pull unchanged when they are edited", async () => {
+  it("leave the manager's pull unchanged when they are edited", async () => {
     const before = await pullEveryScope();
 
     await crew.update('personalBlock', blockId, { reason: 'holiday', type: 'other', allDay: true });
@@ -199,7 +199,7 @@ describe('the private fields of a block', () => {
     expect(await pullEveryScope()).toEqual(before);
   });
 
-  test("leave the manager's pull unchanged when a block is added on busy dates", async () => {
+  it("leave the manager's pull unchanged when a block is added on busy dates", async () => {
     const before = await pullEveryScope();
 
     await createBlock('2027-05-04', '2027-05-04');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { buildCreate, buildDelete, buildUpdate } from './support/builders.js';
 import { useSyncServer } from './support/syncServer.js';
 
@@ -37,7 +37,7 @@ beforeEach(async () => {
 });
 
 describe('last write wins', () => {
-  test('keeps edits of different fields that arrive in the order they were made', async () => {
+  it('keeps edits of different fields that arrive in the order they were made', async () => {
     await first.pushOne(editAt(-20, buildItemUpdate({ startsAt: '2027-06-24T07:30:00.000Z' })));
     await second.pushOne(editAt(-10, buildItemUpdate({ note: 'Bring radios' })));
 
@@ -46,7 +46,7 @@ describe('last write wins', () => {
     ]);
   });
 
-  test('reports the older edit as superseded when it arrives last', async () => {
+  it('reports the older edit as superseded when it arrives last', async () => {
     await second.pushOne(editAt(-10, buildItemUpdate({ note: 'Bring radios' })));
 
     const result = await first.pushOne(editAt(-20, buildItemUpdate({ title: 'Debrief' })));
@@ -55,14 +55,14 @@ describe('last write wins', () => {
     expect((await pullEventRows()).scheduleItems).toMatchObject([{ title: 'Briefing' }]);
   });
 
-  test('reports an older edit as applied when the row already has its values', async () => {
+  it('reports an older edit as applied when the row already has its values', async () => {
     const fields = { startsAt: '2027-06-24T07:30:00.000Z' };
     await second.pushOne(editAt(-10, buildItemUpdate(fields)));
 
     expect((await first.pushOne(editAt(-20, buildItemUpdate(fields)))).status).toBe('applied');
   });
 
-  test('reports a delete that is older than the last edit as superseded', async () => {
+  it('reports a delete that is older than the last edit as superseded', async () => {
     await second.pushOne(editAt(-10, buildItemUpdate({ note: 'Bring radios' })));
 
     const result = await first.pushOne(editAt(-20, buildDelete('scheduleItem', itemId)));
@@ -70,7 +70,7 @@ describe('last write wins', () => {
     expect(result.status).toBe('superseded');
   });
 
-  test('never lets a device lose to its own earlier write', async () => {
+  it('never lets a device lose to its own earlier write', async () => {
     await first.pushOne(editAt(-10, buildItemUpdate({ note: 'Before the clock change' })));
 
     const result = await first.pushOne(editAt(-70, buildItemUpdate({ note: 'After' })));
@@ -78,7 +78,7 @@ describe('last write wins', () => {
     expect(result.status).toBe('applied');
   });
 
-  test('lets a newer edit win from a clock that is an hour slow', async () => {
+  it('lets a newer edit win from a clock that is an hour slow', async () => {
     await first.pushOne(editAt(-10, buildItemUpdate({ note: 'Older' })));
 
     const change = editAt(-65, buildItemUpdate({ note: 'Newer' }));
@@ -87,7 +87,7 @@ describe('last write wins', () => {
     expect(result.status).toBe('applied');
   });
 
-  test('lets an older edit lose from a clock that is an hour fast', async () => {
+  it('lets an older edit lose from a clock that is an hour fast', async () => {
     await first.pushOne(editAt(-10, buildItemUpdate({ note: 'Newer' })));
 
     const change = editAt(40, buildItemUpdate({ note: 'Older' }));
@@ -96,13 +96,13 @@ describe('last write wins', () => {
     expect(result.status).toBe('superseded');
   });
 
-  test("caps an updatedAt in the future at the server's time", async () => {
+  it("caps an updatedAt in the future at the server's time", async () => {
     await first.pushOne(editAt(600, buildItemUpdate({ note: 'From the future' })));
 
     expect((await second.pushOne(buildItemUpdate({ note: 'Now' }))).status).toBe('applied');
   });
 
-  test('does not supersede an event edit by a later edit of one of its rows', async () => {
+  it('does not supersede an event edit by a later edit of one of its rows', async () => {
     await second.update('scheduleItem', itemId, { note: 'Bring radios' });
 
     const change = editAt(-20, buildUpdate('event', eventId, { name: 'Renamed' }));
@@ -112,7 +112,7 @@ describe('last write wins', () => {
 });
 
 describe('deleted rows', () => {
-  test('does not revive a deleted row with an update', async () => {
+  it('does not revive a deleted row with an update', async () => {
     await second.delete('scheduleItem', itemId);
 
     const result = await first.pushOne(buildItemUpdate({ note: 'Bring radios' }));
@@ -121,7 +121,7 @@ describe('deleted rows', () => {
     expect((await pullEventRows()).scheduleItems).toEqual([]);
   });
 
-  test('does not revive a deleted block with an update', async () => {
+  it('does not revive a deleted block with an update', async () => {
     const id = await first.create('personalBlock');
     await first.delete('personalBlock', id);
 
@@ -131,13 +131,13 @@ describe('deleted rows', () => {
     expect((await first.pullRows('user')).personalBlocks).toEqual([]);
   });
 
-  test('applies the second delete of a row', async () => {
+  it('applies the second delete of a row', async () => {
     await second.delete('scheduleItem', itemId);
 
     expect((await first.pushOne(buildDelete('scheduleItem', itemId))).status).toBe('applied');
   });
 
-  test('clears the reason of a deleted block', async () => {
+  it('clears the reason of a deleted block', async () => {
     await first.delete('personalBlock', await first.create('personalBlock', { reason: 'family' }));
 
     const rows = await first.querySql('SELECT reason, deleted_at FROM personal_blocks');
@@ -147,7 +147,7 @@ describe('deleted rows', () => {
 });
 
 describe('two managers', () => {
-  test('applies both assignments of the same member and stores one', async () => {
+  it('applies both assignments of the same member and stores one', async () => {
     const fields = { eventId, membershipId: second.membershipId };
     await first.create('eventAssignment', fields);
 
@@ -155,7 +155,7 @@ describe('two managers', () => {
     expect((await pullEventRows()).eventAssignments).toHaveLength(1);
   });
 
-  test('rejects the second invite of an address, whatever its case', async () => {
+  it('rejects the second invite of an address, whatever its case', async () => {
     const { teamId } = team;
     await first.create('membership', { teamId, inviteEmail: 'ana@example.com' });
 
@@ -164,7 +164,7 @@ describe('two managers', () => {
     expect((await second.pushOne(change)).code).toBe('ALREADY_INVITED');
   });
 
-  test('keeps one manager when both demote themselves at once', async () => {
+  it('keeps one manager when both demote themselves at once', async () => {
     const results = await Promise.all(
       [first, second].map(manager =>
         manager.pushOne(buildUpdate('membership', manager.membershipId, { role: 'crew' })),
@@ -177,7 +177,7 @@ describe('two managers', () => {
     ]);
   });
 
-  test('does not deadlock when removals race edits of the same rows', async () => {
+  it('does not deadlock when removals race edits of the same rows', async () => {
     const { teamId } = team;
     const invites = Array.from({ length: 20 }, (_, index) =>
       buildCreate('membership', { teamId, inviteEmail: `crew${index}@example.com` }),

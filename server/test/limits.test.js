@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { buildCreate } from './support/builders.js';
 import { useSyncServer } from './support/syncServer.js';
 
@@ -23,7 +23,7 @@ async function expectLimit([lastAllowedChange, excessChange], limitText) {
 }
 
 describe('lengths', () => {
-  test.each([
+  it.each([
     ['event', 'name', 80],
     ['event', 'venueAddress', 200],
     ['session', 'title', 80],
@@ -39,13 +39,13 @@ describe('lengths', () => {
     await expectLimit(changes, `${limit} characters`);
   });
 
-  test('limits a name to 80 code points in the database too', async () => {
+  it('limits a name to 80 code points in the database too', async () => {
     const renameEvents = () => manager.querySql(`UPDATE events SET name = repeat('🏁', 81)`);
 
     await expect(renameEvents()).rejects.toMatchObject({ code: '23514' });
   });
 
-  test('limits an event to 14 days', async () => {
+  it('limits an event to 14 days', async () => {
     const changes = ['2027-06-14', '2027-06-15'].map(endDate =>
       buildCreate('event', { startDate: '2027-06-01', endDate }),
     );
@@ -53,7 +53,7 @@ describe('lengths', () => {
     await expectLimit(changes, '14 days');
   });
 
-  test('limits a block to 366 days', async () => {
+  it('limits a block to 366 days', async () => {
     const changes = ['2028-12-31', '2029-01-01'].map(endDate =>
       buildCreate('personalBlock', { startDate: '2028-01-01', endDate }),
     );
@@ -70,7 +70,7 @@ describe('counts', () => {
       [eventId, mealCount],
     );
 
-  test('limits an event to 2,000 rows of all kinds', async () => {
+  it('limits an event to 2,000 rows of all kinds', async () => {
     await insertMeals(1999);
 
     await expectLimit(
@@ -79,14 +79,14 @@ describe('counts', () => {
     );
   });
 
-  test('accepts a row in a full event after a deletion', async () => {
+  it('accepts a row in a full event after a deletion', async () => {
     const { rows } = await insertMeals(2000);
     await manager.delete('meal', rows[0].id);
 
     expect((await manager.pushOne(buildCreate('session', { eventId }))).status).toBe('applied');
   });
 
-  test('limits a team to 500 members', async () => {
+  it('limits a team to 500 members', async () => {
     await server.pool.query(
       `INSERT INTO memberships (team_id, invite_email)
        SELECT $1, index || '@example.com' FROM generate_series(1, 498) AS index`,
@@ -99,7 +99,7 @@ describe('counts', () => {
     await expectLimit(changes, '500 members');
   });
 
-  test('limits a team to 2,000 events', async () => {
+  it('limits a team to 2,000 events', async () => {
     await server.pool.query(
       `INSERT INTO events (team_id, name, venue_name, venue_tz, start_date, end_date)
        SELECT $1, 'Test day', 'Spa', 'UTC', current_date, current_date
@@ -113,7 +113,7 @@ describe('counts', () => {
     );
   });
 
-  test('limits a user to 5,000 blocks', async () => {
+  it('limits a user to 5,000 blocks', async () => {
     await server.pool.query(
       `INSERT INTO personal_blocks (user_id, type, start_date, end_date)
        SELECT $1, 'other', date '2000-01-01' + index * 7, date '2000-01-01' + index * 7
@@ -124,7 +124,7 @@ describe('counts', () => {
     await expectLimit([buildCreate('personalBlock'), buildCreate('personalBlock')], '5,000 blocks');
   });
 
-  test('refuses a push of 101 changes and applies none', async () => {
+  it('refuses a push of 101 changes and applies none', async () => {
     const sentAt = new Date().toISOString();
     const changes = Array.from({ length: 101 }, () => ({
       ...buildCreate('personalBlock'),

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { withUserTransaction } from '../src/database/transactions.js';
 import { buildCreate } from './support/builders.js';
 import { useSyncServer } from './support/syncServer.js';
@@ -19,7 +19,7 @@ async function createEventInDays(user, dayCount, fields) {
 }
 
 describe('rows', () => {
-  test('returns a block with its dates and wall times as they were sent', async () => {
+  it('returns a block with its dates and wall times as they were sent', async () => {
     const user = await server.createUser();
     const fields = {
       type: 'workshop',
@@ -37,7 +37,7 @@ describe('rows', () => {
     expect(personalBlocks).toEqual([{ id, userId: user.id, ...fields, updatedAt: INSTANT }]);
   });
 
-  test('returns every kind of row in the scope of its event', async () => {
+  it('returns every kind of row in the scope of its event', async () => {
     const { teamId, manager } = await server.createTeam();
     const { membershipId } = manager;
     const eventId = await manager.create('event', { teamId, venueLat: 50.4372, venueLng: 5.9714 });
@@ -58,7 +58,7 @@ describe('rows', () => {
     });
   });
 
-  test('keeps a self-entered leg in the user scope and out of its event scope', async () => {
+  it('keeps a self-entered leg in the user scope and out of its event scope', async () => {
     const user = await server.createUser();
     const eventId = await user.create('event');
     const id = await user.create('travelLeg', { eventId });
@@ -67,7 +67,7 @@ describe('rows', () => {
     expect((await user.pullRows(`event:${eventId}`)).travelLegs).toEqual([]);
   });
 
-  test('gives crew the active members, with no address but their own', async () => {
+  it('gives crew the active members, with no address but their own', async () => {
     const team = await server.createTeam();
     const crew = await server.addMember(team);
     await server.addMember(team, { answer: null });
@@ -80,7 +80,7 @@ describe('rows', () => {
     });
   });
 
-  test('gives a manager invited and declined members, but not removed ones', async () => {
+  it('gives a manager invited and declined members, but not removed ones', async () => {
     const team = await server.createTeam();
     await server.addMember(team, { answer: null });
     await server.addMember(team, { answer: 'decline' });
@@ -94,7 +94,7 @@ describe('rows', () => {
 });
 
 describe('requests', () => {
-  test('sends no manifest and no scopes while manifestHash matches', async () => {
+  it('sends no manifest and no scopes while manifestHash matches', async () => {
     const { manager } = await server.createTeam();
     const { manifestHash, pulledAt } = await manager.pull();
 
@@ -103,7 +103,7 @@ describe('requests', () => {
     expect(page).toEqual({ pulledAt: INSTANT, manifestHash, scopes: [] });
   });
 
-  test('sends only the scope that changed after since', async () => {
+  it('sends only the scope that changed after since', async () => {
     const user = await server.createUser();
     await user.create('event');
     const eventId = await user.create('event');
@@ -115,7 +115,7 @@ describe('requests', () => {
     ]);
   });
 
-  test('sends an old event whole once the user is assigned to it', async () => {
+  it('sends an old event whole once the user is assigned to it', async () => {
     const team = await server.createTeam();
     const crew = await server.addMember(team);
     const eventId = await team.manager.create('event', { teamId: team.teamId });
@@ -128,7 +128,7 @@ describe('requests', () => {
     expect(scopes).toMatchObject([{ rows: { sessions: [{ id: sessionId }] } }]);
   });
 
-  test('changes the version for a write that commits after a later pull', async () => {
+  it('changes the version for a write that commits after a later pull', async () => {
     const user = await server.createUser();
     const eventId = await user.create('event');
 
@@ -142,14 +142,14 @@ describe('requests', () => {
     expect(page.manifest[`event:${eventId}`]).not.toBe(manifest[`event:${eventId}`]);
   });
 
-  test('sends requested scopes although manifestHash matches', async () => {
+  it('sends requested scopes although manifestHash matches', async () => {
     const user = await server.createUser();
     const { manifestHash } = await user.pull();
 
     expect(listKeys(await user.pull({ manifestHash, scopes: 'user' }))).toEqual(['user']);
   });
 
-  test('ignores repeated, malformed and invisible scope keys', async () => {
+  it('ignores repeated, malformed and invisible scope keys', async () => {
     const user = await server.createUser();
     const { teamId } = await server.createTeam();
     const scopes = `team:${teamId},event:x,,user,user,availability:${teamId}:2027,__proto__`;
@@ -159,7 +159,7 @@ describe('requests', () => {
 });
 
 describe('paging', () => {
-  test('starts a first sync with the user, the team, and the live and next events', async () => {
+  it('starts a first sync with the user, the team, and the live and next events', async () => {
     const { teamId, manager } = await server.createTeam();
     await createEventInDays(manager, -10, { teamId });
     await createEventInDays(manager, 5, { teamId, status: 'cancelled' });
@@ -170,7 +170,7 @@ describe('paging', () => {
     expect(listKeys(await manager.pull())).toEqual(['user', `team:${teamId}`, liveKey, nextKey]);
   });
 
-  test('lists upcoming events soonest first, then past events most recent first', async () => {
+  it('lists upcoming events soonest first, then past events most recent first', async () => {
     const user = await server.createUser();
     const oldKey = await createEventInDays(user, -30);
     const laterKey = await createEventInDays(user, 30);
@@ -182,7 +182,7 @@ describe('paging', () => {
     expect(keys).toEqual(['user', nextKey, laterKey, recentKey, oldKey]);
   });
 
-  test('sends at most 24 scopes, in the order asked', async () => {
+  it('sends at most 24 scopes, in the order asked', async () => {
     const user = await server.createUser();
     const changes = Array.from({ length: 25 }, () => buildCreate('event'));
     await user.push(changes);
@@ -191,7 +191,7 @@ describe('paging', () => {
     expect(listKeys(await user.pull({ scopes: keys.join() }))).toEqual(keys.slice(0, 24));
   });
 
-  test('sends a scope that exceeds the page size whole and alone', async () => {
+  it('sends a scope that exceeds the page size whole and alone', async () => {
     const user = await server.createUser();
     const eventId = await user.create('event');
     await user.querySql(

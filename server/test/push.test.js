@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { buildCreate, buildDelete, buildUpdate } from './support/builders.js';
 import { useSyncServer } from './support/syncServer.js';
 
@@ -20,7 +20,7 @@ describe('validation', () => {
     eventId = await user.create('event');
   });
 
-  test.each([
+  it.each([
     ['an unknown entity', { entity: 'password' }],
     ['an unknown operation', { operation: 'upsert' }],
     ['a malformed changeId', { changeId: 'first' }],
@@ -36,7 +36,7 @@ describe('validation', () => {
     expect(await user.push(changes)).toMatchObject([INVALID, { status: 'applied' }]);
   });
 
-  test.each([
+  it.each([
     ['personalBlock', { endDate: '2027-05-02' }, 'endDate must be on or after startDate'],
     ['personalBlock', { startDate: '2027-02-30' }, 'startDate'],
     ['personalBlock', { reasn: 'family' }, 'reasn'],
@@ -55,7 +55,7 @@ describe('validation', () => {
     expect(result).toMatchObject({ ...INVALID, message: expect.stringContaining(expectedText) });
   });
 
-  test('checks an update against the stored fields', async () => {
+  it('checks an update against the stored fields', async () => {
     const id = await user.create('session', { eventId });
 
     const change = buildUpdate('session', id, { startsAt: '2027-06-24T10:30:00.000Z' });
@@ -63,7 +63,7 @@ describe('validation', () => {
     expect(await user.pushOne(change)).toMatchObject(INVALID);
   });
 
-  test('stores text with SQL and JSON syntax unchanged', async () => {
+  it('stores text with SQL and JSON syntax unchanged', async () => {
     const note = `'); DROP TABLE meals; -- "\\u0000" $1 {a,b}`;
     const id = await user.create('meal', { eventId, location: note });
     await user.update('meal', id, { note });
@@ -73,14 +73,14 @@ describe('validation', () => {
     expect(meals).toMatchObject([{ location: note, note }]);
   });
 
-  test('clears a field that an update sets to null', async () => {
+  it('clears a field that an update sets to null', async () => {
     const id = await user.create('personalBlock', { reason: 'family' });
     await user.update('personalBlock', id, { reason: null });
 
     expect(await listBlocks(user)).toContainEqual(expect.objectContaining({ id, reason: null }));
   });
 
-  test('accepts a whole pulled row as the fields of an update', async () => {
+  it('accepts a whole pulled row as the fields of an update', async () => {
     const [event] = (await user.pullRows(`event:${eventId}`)).events;
 
     const result = await user.pushOne(buildUpdate('event', eventId, { ...event, name: 'Renamed' }));
@@ -139,18 +139,18 @@ describe('permissions', () => {
       buildDelete(entity, ids[entity]),
     ];
 
-    test('refuses every write by crew with 403', async () => {
+    it('refuses every write by crew with 403', async () => {
       expect(await crew.push(buildChanges())).toMatchObject([FORBIDDEN, FORBIDDEN, FORBIDDEN]);
     });
 
-    test("refuses every write by another team's manager with 403", async () => {
+    it("refuses every write by another team's manager with 403", async () => {
       const results = await otherTeam.manager.push(buildChanges());
 
       expect(results).toMatchObject([FORBIDDEN, FORBIDDEN, FORBIDDEN]);
     });
   });
 
-  test('refuses the queued edit of a manager who was demoted', async () => {
+  it('refuses the queued edit of a manager who was demoted', async () => {
     const demoted = await server.addMember(team, { role: 'manager' });
     await team.manager.update('membership', demoted.membershipId, { role: 'crew' });
 
@@ -159,19 +159,19 @@ describe('permissions', () => {
     expect(result).toMatchObject(FORBIDDEN);
   });
 
-  test('refuses a block for another user', async () => {
+  it('refuses a block for another user', async () => {
     const change = buildCreate('personalBlock', { userId: crew.id });
 
     expect(await team.manager.pushOne(change)).toMatchObject(FORBIDDEN);
   });
 
-  test("refuses an update of another user's profile", async () => {
+  it("refuses an update of another user's profile", async () => {
     const change = buildUpdate('user', crew.id, { displayName: 'Renamed' });
 
     expect(await team.manager.pushOne(change)).toMatchObject(FORBIDDEN);
   });
 
-  test("rejects a create with the id of another user's row", async () => {
+  it("rejects a create with the id of another user's row", async () => {
     const entityId = await crew.create('personalBlock');
 
     const result = await team.manager.pushOne({ ...buildCreate('personalBlock'), entityId });
@@ -179,7 +179,7 @@ describe('permissions', () => {
     expect(result).toMatchObject(INVALID);
   });
 
-  test('refuses to move a session to another event', async () => {
+  it('refuses to move a session to another event', async () => {
     const eventId = await team.manager.create('event', { teamId: team.teamId });
 
     const result = await team.manager.pushOne(buildUpdate('session', ids.session, { eventId }));
@@ -187,7 +187,7 @@ describe('permissions', () => {
     expect(result).toMatchObject(FORBIDDEN);
   });
 
-  test.each([
+  it.each([
     ['eventAssignment', membershipId => ({ membershipId })],
     ['travelLeg', membershipId => ({ membershipId })],
     ['scheduleItem', membershipId => ({ assigneeIds: [membershipId] })],
@@ -201,19 +201,19 @@ describe('permissions', () => {
     );
   });
 
-  test("rejects a vehicle at another team's event", async () => {
+  it("rejects a vehicle at another team's event", async () => {
     const change = buildUpdate('vehicle', ids.vehicle, { eventIds: [ids.otherEvent] });
 
     expect(await team.manager.pushOne(change)).toMatchObject(INVALID_REFERENCE);
   });
 
-  test("rejects a self-entered leg on another team's event", async () => {
+  it("rejects a self-entered leg on another team's event", async () => {
     const change = buildCreate('travelLeg', { eventId: ids.otherEvent });
 
     expect(await crew.pushOne(change)).toMatchObject(INVALID_REFERENCE);
   });
 
-  test("rejects a self-entered leg on another user's block", async () => {
+  it("rejects a self-entered leg on another user's block", async () => {
     const change = buildCreate('travelLeg', { blockId: await crew.create('personalBlock') });
 
     expect(await team.manager.pushOne(change)).toMatchObject(INVALID_REFERENCE);
@@ -221,7 +221,7 @@ describe('permissions', () => {
 });
 
 describe('replays', () => {
-  test('does not apply a replayed update over a later one', async () => {
+  it('does not apply a replayed update over a later one', async () => {
     const user = await server.createUser();
     const id = await user.create('personalBlock');
     const change = buildUpdate('personalBlock', id, { reason: 'first' });
@@ -231,7 +231,7 @@ describe('replays', () => {
     expect(await listBlocks(user)).toMatchObject([{ reason: 'second' }]);
   });
 
-  test('returns the first rejection although the change is valid by now', async () => {
+  it('returns the first rejection although the change is valid by now', async () => {
     const user = await server.createUser();
     const eventChange = buildCreate('event');
     const change = buildCreate('session', { eventId: eventChange.entityId });
@@ -241,7 +241,7 @@ describe('replays', () => {
     expect(await user.pushOne(change)).toEqual(firstResult);
   });
 
-  test('applies each change once when replays race the original', async () => {
+  it('applies each change once when replays race the original', async () => {
     const user = await server.createUser();
     const changes = Array.from({ length: 20 }, () => buildCreate('personalBlock'));
 
@@ -251,7 +251,7 @@ describe('replays', () => {
     expect(await listBlocks(user)).toHaveLength(20);
   });
 
-  test('keeps the changeIds of different users apart', async () => {
+  it('keeps the changeIds of different users apart', async () => {
     const [first, second] = [await server.createUser(), await server.createUser()];
     const changeId = randomUUID();
     await first.pushOne({ ...buildCreate('personalBlock'), changeId });
@@ -260,7 +260,7 @@ describe('replays', () => {
     expect(await listBlocks(second)).toHaveLength(1);
   });
 
-  test('answers 5xx to a database failure and applies the change on the retry', async () => {
+  it('answers 5xx to a database failure and applies the change on the retry', async () => {
     const user = await server.createUser();
     const sentAt = new Date().toISOString();
     const change = { ...buildCreate('personalBlock'), updatedAt: sentAt };

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { buildCreate, buildUpdate } from './support/builders.js';
 import { useSyncServer } from './support/syncServer.js';
 
@@ -24,13 +24,13 @@ const pullVehicles = async () => (await manager.pullRows(`team:${teamId}`)).vehi
 const pullOwnLegs = async () => (await crew.pullRows('user')).travelLegs;
 
 describe('removing a member', () => {
-  test("takes the team's scopes out of their manifest", async () => {
+  it("takes the team's scopes out of their manifest", async () => {
     await removeCrew();
 
     expect(Object.keys(await crew.pullManifest())).toEqual(['user']);
   });
 
-  test('takes them out of assignments, legs, items, rooms and vehicles', async () => {
+  it('takes them out of assignments, legs, items, rooms and vehicles', async () => {
     const { membershipId } = crew;
     const bothIds = [membershipId, manager.membershipId];
     await manager.create('travelLeg', { eventId, teamId, membershipId });
@@ -49,7 +49,7 @@ describe('removing a member', () => {
     expect(await pullVehicles()).toMatchObject([{ driverMembershipId: null }]);
   });
 
-  test("does not turn their room into the whole crew's", async () => {
+  it("does not turn their room into the whole crew's", async () => {
     await manager.create('hotel', { eventId, memberIds: [crew.membershipId] });
 
     await removeCrew();
@@ -57,7 +57,7 @@ describe('removing a member', () => {
     expect((await pullEventRows()).hotels).toMatchObject([{ memberIds: [], isWholeCrew: false }]);
   });
 
-  test('marks an item that only they were assigned to as needing an assignee', async () => {
+  it('marks an item that only they were assigned to as needing an assignee', async () => {
     await manager.create('scheduleItem', { eventId, assigneeIds: [crew.membershipId] });
 
     await removeCrew();
@@ -66,7 +66,7 @@ describe('removing a member', () => {
     expect(scheduleItems).toMatchObject([{ assigneeIds: [], needsAssignee: true }]);
   });
 
-  test('clears needsAssignee when the item gets an assignee', async () => {
+  it('clears needsAssignee when the item gets an assignee', async () => {
     const id = await manager.create('scheduleItem', { eventId, assigneeIds: [crew.membershipId] });
     await removeCrew();
 
@@ -75,7 +75,7 @@ describe('removing a member', () => {
     expect((await pullEventRows()).scheduleItems).toMatchObject([{ needsAssignee: false }]);
   });
 
-  test('drops them from an item that was queued before the removal', async () => {
+  it('drops them from an item that was queued before the removal', async () => {
     await removeCrew();
 
     await manager.create('scheduleItem', { eventId, assigneeIds: [crew.membershipId] });
@@ -84,7 +84,7 @@ describe('removing a member', () => {
     expect(scheduleItems).toMatchObject([{ assigneeIds: [], needsAssignee: true }]);
   });
 
-  test('rejects an assignment that was queued before the removal', async () => {
+  it('rejects an assignment that was queued before the removal', async () => {
     await removeCrew();
 
     const change = buildCreate('eventAssignment', { eventId, membershipId: crew.membershipId });
@@ -92,7 +92,7 @@ describe('removing a member', () => {
     expect((await manager.pushOne(change)).code).toBe('MEMBER_REMOVED');
   });
 
-  test('applies a second removal', async () => {
+  it('applies a second removal', async () => {
     await removeCrew();
 
     const change = buildUpdate('membership', crew.membershipId, { status: 'removed' });
@@ -100,7 +100,7 @@ describe('removing a member', () => {
     expect((await manager.pushOne(change)).status).toBe('applied');
   });
 
-  test('gives them none of their earlier events after a new invite', async () => {
+  it('gives them none of their earlier events after a new invite', async () => {
     await removeCrew();
 
     await server.addMember(team, { user: crew });
@@ -108,7 +108,7 @@ describe('removing a member', () => {
     expect(Object.keys(await crew.pullManifest())).toEqual(['user', `team:${teamId}`]);
   });
 
-  test.each([{ status: 'removed' }, { role: 'crew' }])(
+  it.each([{ status: 'removed' }, { role: 'crew' }])(
     'rejects %j for the last manager, even with another one invited',
     async fields => {
       await server.addMember(team, { role: 'manager', answer: null });
@@ -119,7 +119,7 @@ describe('removing a member', () => {
     },
   );
 
-  test('takes an invitee who declines out of the event', async () => {
+  it('takes an invitee who declines out of the event', async () => {
     const invitee = await server.addMember(team, { answer: null });
     await manager.create('eventAssignment', { eventId, membershipId: invitee.membershipId });
 
@@ -131,7 +131,7 @@ describe('removing a member', () => {
 });
 
 describe('deleting an event', () => {
-  test('takes it off its vehicles', async () => {
+  it('takes it off its vehicles', async () => {
     const keptId = await manager.create('event', { teamId });
     await manager.create('vehicle', { teamId, eventIds: [eventId, keptId] });
 
@@ -140,7 +140,7 @@ describe('deleting an event', () => {
     expect(await pullVehicles()).toMatchObject([{ eventIds: [keptId] }]);
   });
 
-  test('drops it from a vehicle that was queued before the deletion', async () => {
+  it('drops it from a vehicle that was queued before the deletion', async () => {
     await manager.delete('event', eventId);
 
     await manager.create('vehicle', { teamId, eventIds: [eventId] });
@@ -150,7 +150,7 @@ describe('deleting an event', () => {
 });
 
 describe('a self-entered leg', () => {
-  test('survives the deletion of its event', async () => {
+  it('survives the deletion of its event', async () => {
     await crew.create('travelLeg', { eventId });
 
     await manager.delete('event', eventId);
@@ -158,7 +158,7 @@ describe('a self-entered leg', () => {
     expect(await pullOwnLegs()).toMatchObject([{ eventId: null }]);
   });
 
-  test('survives the deletion of a team with vehicles, rooms and booked legs', async () => {
+  it('survives the deletion of a team with vehicles, rooms and booked legs', async () => {
     const { membershipId } = crew;
     const eventIds = [eventId, await manager.create('event', { teamId })];
     await manager.create('vehicle', { teamId, eventIds, driverMembershipId: membershipId });
@@ -171,7 +171,7 @@ describe('a self-entered leg', () => {
     expect(await pullOwnLegs()).toMatchObject([{ eventId: null }]);
   });
 
-  test('survives the deletion of its block', async () => {
+  it('survives the deletion of its block', async () => {
     const blockId = await crew.create('personalBlock');
     await crew.create('travelLeg', { blockId });
 
@@ -180,7 +180,7 @@ describe('a self-entered leg', () => {
     expect(await pullOwnLegs()).toMatchObject([{ blockId: null }]);
   });
 
-  test('is stored when it arrives after the deletion of its event and block', async () => {
+  it('is stored when it arrives after the deletion of its event and block', async () => {
     const blockId = await crew.create('personalBlock');
     await crew.delete('personalBlock', blockId);
     await manager.delete('event', eventId);
@@ -190,7 +190,7 @@ describe('a self-entered leg', () => {
     expect(await pullOwnLegs()).toMatchObject([{ eventId: null, blockId: null }]);
   });
 
-  test("is stored when it arrives after the owner's removal from the team", async () => {
+  it("is stored when it arrives after the owner's removal from the team", async () => {
     await removeCrew();
 
     await crew.create('travelLeg', { eventId });

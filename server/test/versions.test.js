@@ -1,4 +1,4 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { useSyncServer } from './support/syncServer.js';
 
 const server = useSyncServer();
@@ -28,7 +28,7 @@ async function listChangedScopeKinds(user, operation) {
   return [...new Set(changedKeys.map(key => key.split(':')[0]))].sort();
 }
 
-test.each(['session', 'scheduleItem', 'meal', 'hotel'])(
+it.each(['session', 'scheduleItem', 'meal', 'hotel'])(
   'changes the event version with each write of a %s',
   async entity => {
     let id;
@@ -45,7 +45,7 @@ test.each(['session', 'scheduleItem', 'meal', 'hotel'])(
   },
 );
 
-test('changes the version of the event that a booked leg moves away from', async () => {
+it('changes the version of the event that a booked leg moves away from', async () => {
   const id = await manager.create('travelLeg', {
     eventId,
     teamId,
@@ -58,19 +58,19 @@ test('changes the version of the event that a booked leg moves away from', async
   expect(await listChangedScopeKinds(crew, moveLeg)).toEqual(['event']);
 });
 
-test('changes every scope of a member who is promoted', async () => {
+it('changes every scope of a member who is promoted', async () => {
   const promote = () => manager.update('membership', crew.membershipId, { role: 'manager' });
 
   expect(await listChangedScopeKinds(crew, promote)).toEqual(['availability', 'event', 'team']);
 });
 
-test("changes the team version with a member's name", async () => {
+it("changes the team version with a member's name", async () => {
   const rename = () => crew.update('user', crew.id, { displayName: 'Renamed' });
 
   expect(await listChangedScopeKinds(manager, rename)).toEqual(['team']);
 });
 
-test("changes the team version when an event's vehicle becomes hidden", async () => {
+it("changes the team version when an event's vehicle becomes hidden", async () => {
   await manager.create('vehicle', { teamId, eventIds: [eventId] });
 
   const unpublish = () => manager.update('event', eventId, { status: 'draft' });
@@ -78,7 +78,7 @@ test("changes the team version when an event's vehicle becomes hidden", async ()
   expect(await listChangedScopeKinds(crew, unpublish)).toEqual(['event', 'team']);
 });
 
-test('changes the user version when an invite arrives, changes and is withdrawn', async () => {
+it('changes the user version when an invite arrives, changes and is withdrawn', async () => {
   const user = await server.createUser();
   let id;
   const invite = async () => {
@@ -96,7 +96,7 @@ test('changes the user version when an invite arrives, changes and is withdrawn'
   expect(kinds).toEqual([['user'], ['user'], ['user']]);
 });
 
-test('changes the user version when a self-entered leg loses its event', async () => {
+it('changes the user version when a self-entered leg loses its event', async () => {
   await crew.create('travelLeg', { eventId });
 
   const deleteEvent = () => manager.delete('event', eventId);
@@ -104,7 +104,7 @@ test('changes the user version when a self-entered leg loses its event', async (
   expect(await listChangedScopeKinds(crew, deleteEvent)).toEqual(['event', 'user']);
 });
 
-test("changes nothing for a manager with a member's own leg, event or home zone", async () => {
+it("changes nothing for a manager with a member's own leg, event or home zone", async () => {
   const editPersonalRows = async () => {
     await crew.create('travelLeg', { eventId });
     await crew.create('event');
@@ -114,7 +114,7 @@ test("changes nothing for a manager with a member's own leg, event or home zone"
   expect(await listChangedScopeKinds(manager, editPersonalRows)).toEqual([]);
 });
 
-test('changes nothing for crew when a draft is planned', async () => {
+it('changes nothing for crew when a draft is planned', async () => {
   const planDraft = async () => {
     const draftId = await manager.create('event', { teamId, status: 'draft' });
     await manager.create('eventAssignment', { eventId: draftId, membershipId: crew.membershipId });

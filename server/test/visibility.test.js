@@ -1,4 +1,4 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 import { useSyncServer } from './support/syncServer.js';
 
 const server = useSyncServer();
@@ -116,7 +116,7 @@ beforeAll(async () => {
 });
 
 describe('who sees what', () => {
-  test.each([
+  it.each([
     ['personal event', ['assigned'], 'events'],
     ['personal session', ['assigned'], 'sessions'],
     ['personal schedule item', ['assigned'], 'schedule_items'],
@@ -157,7 +157,7 @@ describe('who sees what', () => {
     expect(await listRowReaders(table, ids[rowName])).toEqual(expectedReaders);
   });
 
-  test('shows assignments to managers and to the crew of the event', async () => {
+  it('shows assignments to managers and to the crew of the event', async () => {
     const readers = await listReaders('SELECT FROM event_assignments WHERE event_id = $1', [
       ids['published event'],
     ]);
@@ -165,7 +165,7 @@ describe('who sees what', () => {
     expect(readers).toEqual(['manager', 'assigned']);
   });
 
-  test('shows busy dates to managers only', async () => {
+  it('shows busy dates to managers only', async () => {
     expect(await listReaders('SELECT FROM busy_days')).toEqual(['manager']);
   });
 });
@@ -173,7 +173,7 @@ describe('who sees what', () => {
 describe('direct writes', () => {
   const PERMISSION_DENIED = { code: '42501' };
 
-  test.each([
+  it.each([
     ['activate an invite', `UPDATE memberships SET status = 'active' WHERE status = 'invited'`],
     ['restore a member', `UPDATE memberships SET status = 'active' WHERE status = 'removed'`],
     ['rewrite user_id', 'UPDATE memberships SET user_id = get_current_user_id()'],
@@ -192,13 +192,13 @@ describe('direct writes', () => {
     await expect(users.manager.querySql(sql)).rejects.toMatchObject(PERMISSION_DENIED);
   });
 
-  test('does not let crew set their own role', async () => {
+  it('does not let crew set their own role', async () => {
     const sql = `UPDATE memberships SET role = 'manager' RETURNING id`;
 
     expect(await users.assigned.querySql(sql)).toEqual([]);
   });
 
-  test("does not let a manager accept another user's invite", async () => {
+  it("does not let a manager accept another user's invite", async () => {
     const rows = await users.manager.querySql(`SELECT answer_invite($1, 'active')`, [ids.invite]);
 
     expect(rows).toEqual([{ answer_invite: false }]);
@@ -210,7 +210,7 @@ describe('schema', () => {
     return (await server.pool.query(sql)).rows.map(row => row.name);
   }
 
-  test('has row security on every table', async () => {
+  it('has row security on every table', async () => {
     const tables = await listNames(
       `SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public' AND NOT rowsecurity`,
     );
@@ -218,7 +218,7 @@ describe('schema', () => {
     expect(tables).toEqual([]);
   });
 
-  test('has security_barrier on every view that users can read', async () => {
+  it('has security_barrier on every view that users can read', async () => {
     const views = await listNames(
       `SELECT relname AS name FROM pg_class
        WHERE relnamespace = 'public'::regnamespace AND relkind = 'v'
@@ -229,7 +229,7 @@ describe('schema', () => {
     expect(views).toEqual([]);
   });
 
-  test('fixes the search_path of every SECURITY DEFINER function', async () => {
+  it('fixes the search_path of every SECURITY DEFINER function', async () => {
     const functions = await listNames(
       `SELECT proname AS name FROM pg_proc
        WHERE pronamespace = 'public'::regnamespace AND prosecdef AND proconfig IS NULL`,
@@ -238,7 +238,7 @@ describe('schema', () => {
     expect(functions).toEqual([]);
   });
 
-  test('shows no event while app.user_id is empty', async () => {
+  it('shows no event while app.user_id is empty', async () => {
     const results = await server.pool.query(
       `SET LOCAL ROLE gridcall_user; SET LOCAL app.user_id = ''; SELECT FROM events`,
     );
