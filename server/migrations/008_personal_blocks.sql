@@ -32,21 +32,26 @@ GRANT SELECT, INSERT,
     updated_at, updated_device_id)
   ON personal_blocks TO gridcall_user;
 
-CREATE FUNCTION update_block_owner_version() RETURNS trigger
+-- Runs once for each statement, because it counts all of the user's blocks.
+CREATE FUNCTION update_block_owner_versions() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  owner_id uuid;
 BEGIN
-  UPDATE users SET scope_version = DEFAULT WHERE id = NEW.user_id;
-  -- The update locks the user's row, so the count includes concurrent inserts.
-  IF TG_OP = 'INSERT' THEN
-    IF (
-      SELECT count(*) FROM personal_blocks WHERE user_id = NEW.user_id AND deleted_at IS NULL
-    ) > 5000 THEN
+  FOR owner_id IN SELECT DISTINCT user_id FROM new_blocks LOOP
+    UPDATE users SET scope_version = DEFAULT WHERE id = owner_id;
+    CONTINUE WHEN TG_OP = 'UPDATE';
+    -- The update locks the user's row, so the count includes concurrent inserts.
+    IF (SELECT count(*) FROM personal_blocks WHERE user_id = owner_id AND deleted_at IS NULL) > 5000
+    THEN
       PERFORM raise_violation('user_block_limit');
     END IF;
-  END IF;
+  END LOOP;
   RETURN NULL;
 END
 $$;
 
-CREATE TRIGGER update_block_owner_version AFTER INSERT OR UPDATE ON personal_blocks
-  FOR EACH ROW EXECUTE FUNCTION update_block_owner_version();
+CREATE TRIGGER update_block_owner_versions_on_insert AFTER INSERT ON personal_blocks
+  REFERENCING NEW TABLE AS new_blocks EXECUTE FUNCTION update_block_owner_versions();
+CREATE TRIGGER update_block_owner_versions_on_update AFTER UPDATE ON personal_blocks
+  REFERENCING NEW TABLE AS new_blocks EXECUTE FUNCTION update_block_owner_versions();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { buildCreate, buildDelete, buildUpdate } from './support/builders.js';
 import { useSyncServer } from './support/syncServer.js';
 
@@ -275,5 +275,37 @@ describe('replays', () => {
 
     expect(response.status).toBe(500);
     expect(await listBlocks(user)).toHaveLength(1);
+  });
+
+  it('acknowledges nothing when a committed change is lost before the response', async () => {
+    const user = await server.createUser();
+    const sentAt = new Date().toISOString();
+    const changes = [buildCreate('personalBlock'), buildCreate('event')];
+    // The second change deletes the record of the first, as a crash between them could.
+    await server.pool.query(`
+      CREATE FUNCTION delete_record() RETURNS trigger LANGUAGE plpgsql SECURITY DEFINER AS $$
+        BEGIN DELETE FROM change_records WHERE id = '${changes[0].changeId}'; RETURN NULL; END $$;
+      CREATE TRIGGER delete_record AFTER INSERT ON events EXECUTE FUNCTION delete_record()`);
+    onTestFinished(() => server.pool.query('DROP FUNCTION delete_record CASCADE'));
+
+    const response = await user.post('/sync/push', {
+      deviceId: randomUUID(),
+      sentAt,
+      changes: changes.map(change => ({ ...change, updatedAt: sentAt })),
+    });
+
+    expect(response.status).toBe(500);
+  });
+
+  it('returns the first outcome for a changeId that is repeated in one push', async () => {
+    const user = await server.createUser();
+    const change = buildCreate('personalBlock');
+
+    const results = await user.push([
+      change,
+      { ...change, changeId: change.changeId.toUpperCase() },
+    ]);
+
+    expect(results.map(result => result.status)).toEqual(['applied', 'applied']);
   });
 });

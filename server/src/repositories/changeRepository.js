@@ -19,6 +19,7 @@ function buildTeamQuery({ entity, entityId, operation, fields }) {
 /**
  * Takes the user's lock and returns the outcome that `changeId` already has. For a new `changeId`
  * it records the outcome "applied", locks the teams that `change` writes to, and returns null.
+ * The transaction's commit then does not wait for the disk; `flushChanges` does.
  *
  * @param {object} [change] Absent for a change that failed validation.
  */
@@ -26,7 +27,8 @@ export async function claimChange(client, changeId, change) {
   const [teamQuery, teamParameter] = change ? buildTeamQuery(change) : ['SELECT $2::uuid', null];
   const { rows } = await queryPrepared(
     client,
-    `SELECT claim_change($1, ARRAY(${teamQuery})) AS outcome`,
+    `SELECT claim_change($1, ARRAY(${teamQuery})) AS outcome,
+       set_config('synchronous_commit', 'off', true)`,
     [changeId, teamParameter],
   );
   return rows[0].outcome;
@@ -38,4 +40,22 @@ export async function updateChangeOutcome(client, changeId, outcome) {
     'UPDATE change_records SET outcome = $2 WHERE user_id = get_current_user_id() AND id = $1',
     [changeId, outcome],
   );
+}
+
+/**
+ * Makes the earlier transactions durable when this one commits, and returns how many of `changeIds`
+ * have a record. The update exists because only a commit that wrote a row waits for the write-ahead
+ * log, which holds the earlier commits before it.
+ */
+export async function flushChanges(client, changeIds) {
+  const { rows } = await queryPrepared(
+    client,
+    `WITH rewritten AS (
+       UPDATE change_records SET outcome = outcome WHERE user_id = get_current_user_id() AND id = $2
+     )
+     SELECT count(*)::integer AS "recordCount" FROM change_records
+     WHERE user_id = get_current_user_id() AND id = ANY ($1)`,
+    [changeIds, changeIds[0]],
+  );
+  return rows[0].recordCount;
 }

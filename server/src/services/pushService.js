@@ -1,6 +1,10 @@
 import { withUserTransaction } from '../database/transactions.js';
 import { ApiError } from '../errors.js';
-import { claimChange, updateChangeOutcome } from '../repositories/changeRepository.js';
+import {
+  claimChange,
+  flushChanges,
+  updateChangeOutcome,
+} from '../repositories/changeRepository.js';
 import {
   compareEditableRow,
   deleteRow,
@@ -86,6 +90,22 @@ async function pushChange(context, push, input) {
   });
 }
 
+/**
+ * Waits for the disk once for the whole request, before any result is sent. A database crash before
+ * that can lose committed changes; the request then fails, and the client sends them again.
+ */
+async function requireDurableChanges({ pool }, userId, changes) {
+  const changeIds = new Set(
+    changes.flatMap(input => idSchema.safeParse(input.changeId).data ?? []),
+  );
+  const recordCount = await withUserTransaction(pool, userId, client =>
+    flushChanges(client, [...changeIds]),
+  );
+  if (recordCount !== changeIds.size) {
+    throw new Error(`${recordCount} of ${changeIds.size} pushed changes have a record`);
+  }
+}
+
 /** Applies the changes in order, one transaction each: a batch would deadlock on parent rows. */
 export async function pushChanges(context, userId, { deviceId, sentAt, changes }) {
   const push = { userId, deviceId, sentAt, receivedAtMs: Date.now() };
@@ -93,5 +113,6 @@ export async function pushChanges(context, userId, { deviceId, sentAt, changes }
   for (const input of changes) {
     results.push({ changeId: input.changeId, ...(await pushChange(context, push, input)) });
   }
+  await requireDurableChanges(context, userId, changes);
   return { results };
 }
