@@ -18,7 +18,7 @@ export function createApp(context) {
   app.disable('etag');
   app.disable('x-powered-by');
   app.use(logRequests(context.logger));
-  // Helmet's other headers govern HTML documents and would triple the size of an empty sync.
+  // Helmet's other headers govern HTML documents and would double the size of an empty sync.
   app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
   app.use(disableCaching);
   app.use(compression());
