@@ -69,8 +69,9 @@ export function buildSeason({ events, blocks, filter, isPastShown, clock }) {
   const filteredEvents = events.filter(event => matchesFilter(event.teamId, filter));
   const unfinishedEvents = filteredEvents.filter(isUnfinished);
   const conflictsByEventId = groupConflictsByEventId(findConflicts({ events, blocks }));
+  const listedEvents = isPastShown ? filteredEvents : unfinishedEvents;
 
-  const eventRows = (isPastShown ? filteredEvents : unfinishedEvents).map(event => ({
+  const eventRows = listedEvents.map(event => ({
     type: 'event',
     key: event.id,
     startDate: event.startDate,
@@ -83,7 +84,7 @@ export function buildSeason({ events, blocks, filter, isPastShown, clock }) {
   const datedRows = [...eventRows, ...blockRows].sort(compareByStartDate);
 
   return {
-    rows: insertMonthRows(datedRows, countTrackDaysByMonth(filteredEvents)),
+    rows: insertMonthRows(datedRows, countTrackDaysByMonth(listedEvents)),
     nextEvent: findNextEvent(unfinishedEvents, clock),
     hasEventRows: eventRows.length > 0,
   };

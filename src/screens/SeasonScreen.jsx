@@ -84,8 +84,8 @@ function SeasonList({ events, blocks }) {
   const listHeader = (
     <View style={styles.listHeader}>
       <SyncBanner />
-      <SeasonNotices />
       {nextEvent && <NextEventHero event={nextEvent} countdown={countdown} />}
+      <SeasonNotices />
       {hasEntries && (
         <SeasonFilters
           options={filterOptions}

@@ -8,7 +8,7 @@ export const MIN_TOUCH_SIZE = 44;
 const TABULAR_NUMERALS = ['tabular-nums'];
 
 export const typography = {
-  display: { fontSize: 54, lineHeight: 56, fontWeight: '800', letterSpacing: -2 },
+  display: { fontSize: 54, lineHeight: 56, fontWeight: '800', letterSpacing: -1.2 },
   title: { fontSize: 32, lineHeight: 38, fontWeight: '800', letterSpacing: -1 },
   heading: { fontSize: 24, lineHeight: 29, fontWeight: '800', letterSpacing: -0.6 },
   subheading: { fontSize: 18, lineHeight: 24, fontWeight: '800', letterSpacing: -0.3 },

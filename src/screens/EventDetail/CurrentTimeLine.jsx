@@ -31,7 +31,7 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: spacing.edge,
     paddingBottom: 6,
   },
-  time: { minWidth: 52, paddingRight: spacing.xs },
+  time: { minWidth: 56, paddingRight: spacing.xs },
   dot: { width: 8, height: 8, borderRadius: radii.full, backgroundColor: colors.success },
   line: { flex: 1, height: 2, backgroundColor: colors.success },
 }));

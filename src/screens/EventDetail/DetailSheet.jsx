@@ -41,7 +41,7 @@ export function AddressRow({ location }) {
   return (
     <Touchable
       role="link"
-      aria-label={t('weekend.venue.openAddress', { address: location.address })}
+      accessibilityHint={t('weekend.venue.openMap')}
       onPress={() => openMap(location)}
       style={styles.link}
     >

@@ -52,7 +52,7 @@ export function LogisticsCard({
       {Boolean(address) && (
         <Touchable
           role="link"
-          aria-label={t('weekend.venue.openAddress', { address })}
+          accessibilityHint={t('weekend.venue.openMap')}
           hitSlop={{ top: spacing.md }}
           onPress={() => openMap({ address })}
           style={styles.address}

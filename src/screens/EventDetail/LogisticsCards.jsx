@@ -12,16 +12,12 @@ import { getLegTitle } from '../../i18n/rowTitles';
 import { spacing, useIsLargeText } from '../../theme';
 import { LogisticsCard } from './LogisticsCard';
 
-// With more cards than fit, the next one shows at the edge to invite a swipe.
-const PREVIEW_WIDTH = 12;
 const MIN_CARD_WIDTH = 160;
 
 function getCardWidth({ cardCount, frameWidth, isLargeText }) {
   const contentWidth = frameWidth - 2 * spacing.edge;
   const halfWidth = (contentWidth - spacing.sm) / 2;
-  const columnCount = cardCount === 1 || isLargeText ? 1 : 2;
-  const width = columnCount === 1 ? contentWidth : halfWidth;
-  return Math.max(cardCount > columnCount ? width - PREVIEW_WIDTH : width, MIN_CARD_WIDTH);
+  return cardCount === 1 || isLargeText ? contentWidth : Math.max(halfWidth, MIN_CARD_WIDTH);
 }
 
 /** The member's hotel, travel and vehicle. Legs that have arrived move to the end. */

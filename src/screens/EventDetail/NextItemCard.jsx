@@ -18,9 +18,10 @@ const MAX_COUNTDOWN_MINUTES = 6 * 60;
 function describePrimaryItem(item, { now, venueTz, timeZone }) {
   const subject = item.entity === 'scheduleItem' ? 'you' : 'other';
   if (item.startsAt <= now) {
+    const endTime = formatTabTime(item.endsAt, { timeZone, tabDate: getLocalDate(now, venueTz) });
     return {
       label: i18n.t(`weekend.next.${subject}Running`),
-      time: formatTabTime(item.endsAt, { timeZone, tabDate: getLocalDate(now, venueTz) }),
+      time: i18n.t('weekend.next.until', { time: endTime }),
     };
   }
   const minuteCount = Math.max(getMinutesBetween(now, item.startsAt), 1);

@@ -52,7 +52,7 @@ function Time({ time, suffix, ...textProps }) {
 }
 
 const styles = StyleSheet.create({
-  column: { width: 56 },
+  column: { width: 60 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   time: { fontVariant: typography.time.fontVariant },
 });

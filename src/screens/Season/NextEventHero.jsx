@@ -30,9 +30,7 @@ export function NextEventHero({ event, countdown }) {
             <Text variant="heading" numberOfLines={3}>
               {event.name}
             </Text>
-            <Text color="textMuted" numberOfLines={3}>
-              {getVenueAndDates(event)}
-            </Text>
+            <Text color="textMuted">{getVenueAndDates(event)}</Text>
           </View>
           {isUpcoming && (
             <View style={styles.dayCount}>
