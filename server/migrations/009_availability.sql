@@ -1,26 +1,51 @@
 -- Up Migration
 
--- The users whose busy dates the caller may read. Not granted: only the views
--- and functions below read it.
+-- The users whose busy dates the caller may read. Not granted: only the view
+-- and the functions below read it.
 CREATE VIEW managed_members AS
   SELECT team_id, user_id FROM memberships
   WHERE team_id = ANY (ARRAY(SELECT list_managed_team_ids())) AND status = 'active'
     AND (SELECT deletion_requested_at IS NULL FROM users WHERE id = user_id);
 
--- Overlapping and adjacent blocks merge, so a range does not reveal how many
--- blocks it has. Without security_barrier, a crafted predicate would run on the
--- blocks of other users.
-CREATE VIEW busy_ranges WITH (security_barrier) AS
-  SELECT team_id, user_id, lower(dates) AS start_date, upper(dates) - 1 AS end_date
-  FROM managed_members, unnest((
-    SELECT range_agg(daterange(start_date, end_date, '[]')) FROM personal_blocks
-    WHERE user_id = managed_members.user_id AND deleted_at IS NULL)) AS dates;
-
+-- Without security_barrier, a crafted predicate would run on the dates of other
+-- users.
 CREATE VIEW busy_days WITH (security_barrier) AS
-  SELECT user_id, start_date + day_offset AS date, team_id
-  FROM busy_ranges, generate_series(0, end_date - start_date) AS day_offset;
+  SELECT user_id, date, team_id
+  FROM managed_members, LATERAL (
+    SELECT DISTINCT start_date + generate_series(0, end_date - start_date) AS date
+    FROM personal_blocks WHERE user_id = managed_members.user_id AND deleted_at IS NULL
+  ) AS dates;
 
-GRANT SELECT ON busy_ranges, busy_days TO gridcall_user;
+-- Null when the user has no busy date in the year. Overlapping and adjacent
+-- blocks merge, so a range does not reveal how many blocks it has.
+CREATE FUNCTION get_busy_dates(busy_user_id uuid, busy_year integer) RETURNS datemultirange
+LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  first_date date := make_date(busy_year, 1, 1);
+  last_date date := make_date(busy_year, 12, 31);
+BEGIN
+  RETURN (
+    SELECT range_agg(daterange(greatest(start_date, first_date), least(end_date, last_date), '[]'))
+    FROM personal_blocks
+    WHERE user_id = busy_user_id AND deleted_at IS NULL
+      AND start_date <= last_date AND end_date >= first_date);
+END
+$$;
+
+-- One team's and year's part of busy_days, as ranges. A filter on the view
+-- would first expand every date of every year.
+CREATE FUNCTION list_busy_ranges(managed_team_id uuid, busy_year integer)
+RETURNS TABLE (user_id uuid, start_date date, end_date date)
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT user_id, lower(dates), upper(dates) - 1
+  FROM (
+    SELECT user_id, unnest(get_busy_dates(user_id, busy_year)) AS dates
+    FROM managed_members WHERE team_id = managed_team_id
+  ) AS member_ranges
+$$;
+
+GRANT SELECT ON busy_days TO gridcall_user;
+GRANT EXECUTE ON FUNCTION list_busy_ranges TO gridcall_user;
 
 -- One row for each year in which a user has a busy date. The hash depends on
 -- the set of dates alone, so no other edit of a block reaches a team, not even
@@ -38,15 +63,8 @@ ALTER TABLE availability_versions ENABLE ROW LEVEL SECURITY;
 CREATE FUNCTION update_availability_version(busy_user_id uuid, busy_year integer) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE
-  first_date date := make_date(busy_year, 1, 1);
-  last_date date := make_date(busy_year, 12, 31);
-  new_hash text;
+  new_hash text := md5(multirange_send(get_busy_dates(busy_user_id, busy_year)));
 BEGIN
-  SELECT md5(multirange_send(range_agg(
-    daterange(greatest(start_date, first_date), least(end_date, last_date), '[]'))))
-  INTO new_hash FROM personal_blocks
-  WHERE user_id = busy_user_id AND deleted_at IS NULL
-    AND start_date <= last_date AND end_date >= first_date;
   IF new_hash IS NULL THEN
     DELETE FROM availability_versions WHERE user_id = busy_user_id AND year = busy_year;
     RETURN;

@@ -4,18 +4,10 @@ import { useSyncServer } from './support/syncServer.js';
 
 const server = useSyncServer();
 
-let team;
-let teamId;
-let manager;
-let crew;
-let eventId;
+let teamId, manager, crew, eventId;
 
 beforeEach(async () => {
-  team = await server.createTeam();
-  ({ teamId, manager } = team);
-  crew = await server.addMember(team);
-  eventId = await manager.create('event', { teamId });
-  await manager.create('eventAssignment', { eventId, membershipId: crew.membershipId });
+  ({ teamId, manager, crew, eventId } = await server.createTeamWithEvent());
 });
 
 const removeCrew = () => manager.update('membership', crew.membershipId, { status: 'removed' });
@@ -103,7 +95,7 @@ describe('removing a member', () => {
   it('gives them none of their earlier events after a new invite', async () => {
     await removeCrew();
 
-    await server.addMember(team, { user: crew });
+    await server.addMember({ teamId, manager }, { user: crew });
 
     expect(Object.keys(await crew.pullManifest())).toEqual(['user', `team:${teamId}`]);
   });
@@ -111,7 +103,7 @@ describe('removing a member', () => {
   it.each([{ status: 'removed' }, { role: 'crew' }])(
     'rejects %j for the last manager, even with another one invited',
     async fields => {
-      await server.addMember(team, { role: 'manager', answer: null });
+      await server.addMember({ teamId, manager }, { role: 'manager', answer: null });
 
       const result = await manager.pushOne(buildUpdate('membership', manager.membershipId, fields));
 
@@ -120,7 +112,7 @@ describe('removing a member', () => {
   );
 
   it('takes an invitee who declines out of the event', async () => {
-    const invitee = await server.addMember(team, { answer: null });
+    const invitee = await server.addMember({ teamId, manager }, { answer: null });
     await manager.create('eventAssignment', { eventId, membershipId: invitee.membershipId });
 
     await invitee.post(`/invites/${invitee.membershipId}/decline`).expect(204);

@@ -3,18 +3,10 @@ import { useSyncServer } from './support/syncServer.js';
 
 const server = useSyncServer();
 
-let team;
-let teamId;
-let manager;
-let crew;
-let eventId;
+let teamId, manager, crew, eventId;
 
 beforeEach(async () => {
-  team = await server.createTeam();
-  ({ teamId, manager } = team);
-  crew = await server.addMember(team);
-  eventId = await manager.create('event', { teamId });
-  await manager.create('eventAssignment', { eventId, membershipId: crew.membershipId });
+  ({ teamId, manager, crew, eventId } = await server.createTeamWithEvent());
 });
 
 /** Returns the kinds of the scopes that `operation` adds to, changes in or drops from a manifest. */

@@ -168,6 +168,12 @@ describe('who sees what', () => {
   it('shows busy dates to managers only', async () => {
     expect(await listReaders('SELECT FROM busy_days')).toEqual(['manager']);
   });
+
+  it('shows busy ranges to managers only', async () => {
+    const readers = await listReaders('SELECT FROM list_busy_ranges($1, 2027)', [teamId]);
+
+    expect(readers).toEqual(['manager']);
+  });
 });
 
 describe('direct writes', () => {

@@ -41,13 +41,7 @@ const SCOPE_JSON_QUERIES = {
     vehicles: selectEntityRows('vehicle', 'team_id = $1'),
   }),
   availability: selectScopeJson({
-    busyRanges: selectRows(
-      busyRangeSchema,
-      `(SELECT user_id, greatest(start_date, make_date($2, 1, 1)) AS start_date,
-          least(end_date, make_date($2, 12, 31)) AS end_date
-        FROM busy_ranges WHERE team_id = $1) AS ranges_in_year
-       WHERE start_date <= end_date ORDER BY user_id, start_date`,
-    ),
+    busyRanges: selectRows(busyRangeSchema, 'list_busy_ranges($1, $2) ORDER BY user_id, start_date'),
   }),
 };
 

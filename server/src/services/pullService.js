@@ -23,6 +23,7 @@ async function readPage(client, entries) {
   const scopes = [];
   let byteCount = 0;
   for (const { key, version } of pageEntries) {
+    if (byteCount >= MAX_PAGE_BYTES) break;
     const json = eventJsonByKey.get(key) ?? (await readScopeJson(client, key));
     byteCount += Buffer.byteLength(json);
     if (scopes.length > 0 && byteCount > MAX_PAGE_BYTES) break;

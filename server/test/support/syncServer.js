@@ -52,7 +52,7 @@ function createSyncUser(server, account) {
   };
 }
 
-/** `useTestServer`, plus `createUser`, `createTeam` and `addMember`. */
+/** `useTestServer`, plus functions that create users, teams and members. */
 export function useSyncServer() {
   const server = useTestServer();
 
@@ -75,6 +75,15 @@ export function useSyncServer() {
     const membershipId = await manager.create('membership', invite);
     if (answer) await member.post(`/invites/${membershipId}/${answer}`).expect(204);
     return { ...member, membershipId };
+  };
+
+  /** Resolves with `{ teamId, manager, crew, eventId }`: a published event with `crew` assigned. */
+  server.createTeamWithEvent = async () => {
+    const team = await server.createTeam();
+    const crew = await server.addMember(team);
+    const eventId = await team.manager.create('event', { teamId: team.teamId });
+    await team.manager.create('eventAssignment', { eventId, membershipId: crew.membershipId });
+    return { ...team, crew, eventId };
   };
 
   return server;
