@@ -3,11 +3,11 @@ import {
   getSheet,
   openOverviewFromSeason,
   pickTimeZone,
-  pickValue,
   pressButton,
   saveSheet,
 } from '../support/eventPlanning';
 import { expect, test } from '../support/fixtures';
+import { pickValue } from '../support/planner';
 
 const NOW = '2027-04-27T08:00:00.000Z';
 const EVENT_NAME = '6 Hours of Spa';

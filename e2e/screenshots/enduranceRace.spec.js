@@ -1,12 +1,7 @@
 import { addMinutes, formatTime } from '../../src/domain/time';
-import {
-  fillField,
-  pickValue,
-  pressButton,
-  saveSheet,
-  submitNewEvent,
-} from '../support/eventPlanning';
+import { fillField, pressButton, saveSheet, submitNewEvent } from '../support/eventPlanning';
 import { expect, test } from '../support/fixtures';
+import { fillLeg, pickValue } from '../support/planner';
 import { openWorkspace, TEAM_NAME } from '../support/workspace';
 
 const FIRST_NAMES = ['Ada', 'Ben', 'Chiara', 'Dmitri', 'Elif', 'Femi'];
@@ -98,6 +93,24 @@ test('a 24-hour race with 25 crew, 60 timetable rows, 13 rooms and 3 vehicles', 
   await phone.capture('endurance-rooms-editor', { isDense: true });
   await saveSheet(page, 'New hotel');
 
+  await pressButton(page, /^Travel/);
+  await fillLeg(phone, {
+    from: 'Hamburg',
+    departTime: '07:15',
+    to: 'Brussels',
+    arriveTime: '08:30',
+  });
+  await pressButton(page, /^Travellers:/);
+  await page.getByRole('checkbox', { name: 'Everyone' }).click();
+  await pressButton(page, 'Done');
+  await saveSheet(page, 'Book travel', 'Save for 25 travellers');
+  await pressButton(page, 'Travel 25 legs');
+  await phone.capture('endurance-travel-queued');
+  await pressButton(page, /Hamburg to Brussels/);
+  await phone.capture('endurance-travellers');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+
   await pressButton(page, /^Vehicles/);
   await pressButton(page, 'Add vehicle');
   for (const label of ['GT3 A', 'GT3 B']) {
@@ -108,6 +121,7 @@ test('a 24-hour race with 25 crew, 60 timetable rows, 13 rooms and 3 vehicles', 
   await page.getByRole('radio', { name: 'Truck' }).click();
   await fillField(page, 'Name', 'Transporter');
   await saveSheet(page, 'Add vehicle');
+  await phone.capture('endurance-vehicles-queued');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Publish to 25 crew');

@@ -3,12 +3,12 @@ import {
   getSheet,
   openOverviewFromSeason,
   pickTimeZone,
-  pickValue,
   pressButton,
   saveSheet,
   submitNewEvent,
 } from '../support/eventPlanning';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
+import { pickValue } from '../support/planner';
 
 const DENSE = { isDense: true };
 const LONG_TEXT =

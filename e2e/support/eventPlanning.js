@@ -1,6 +1,7 @@
 // Steps of the event editor that flows and screenshots share.
 import { expect } from '@playwright/test';
 import { getSeasonRow } from './locators';
+import { getPickerField, pickValue } from './planner';
 
 /** The sheet on top. A closed sheet stays in the DOM while it fades out. */
 export function getSheet(page, title) {
@@ -15,14 +16,8 @@ export function fillField(scope, name, text) {
   return scope.getByRole('textbox', { name, exact: true }).fill(text);
 }
 
-/** Opens the date or time field called `label` and picks `value`. */
-export async function pickValue(phone, label, value) {
-  await pressButton(phone.page, new RegExp(`^${label}:`));
-  await phone.confirmPicker(value);
-}
-
 export async function pickTimeZone(page, label, city) {
-  await pressButton(page, new RegExp(`^${label}:`));
+  await getPickerField(page, label).click();
   await fillField(page, 'Search by city or country', city);
   await pressButton(page, new RegExp(`^${city},`));
 }

@@ -1,3 +1,4 @@
+import { listJourneyLegs } from './teamBookings.js';
 import { getLocalDate } from './time.js';
 
 /** The legs that an event's editor manages: the team's bookings, or a personal event's own. */
@@ -12,16 +13,18 @@ export function listPlannedLegs({ team, travelLegs }) {
  * @returns {{ key: string, date: string, isFirstOfDate: boolean, legs: object[] }[]}
  */
 export function groupLegsByJourney(legs) {
-  const journeys = new Map();
-  for (const leg of legs) {
-    const { id, membershipId, mode, fromText, toText, departAt, departTz, arriveAt } = leg;
-    const key = membershipId ? JSON.stringify([mode, fromText, toText, departAt, arriveAt]) : id;
-    if (!journeys.has(key)) {
-      journeys.set(key, { key, date: getLocalDate(departAt, departTz), legs: [] });
-    }
-    journeys.get(key).legs.push(leg);
+  const journeys = [];
+  const ungroupedLegs = new Set(legs);
+  for (const leg of ungroupedLegs) {
+    const journeyLegs = listJourneyLegs(leg, [...ungroupedLegs]);
+    journeyLegs.forEach(journeyLeg => ungroupedLegs.delete(journeyLeg));
+    journeys.push({
+      key: leg.id,
+      date: getLocalDate(leg.departAt, leg.departTz),
+      legs: journeyLegs,
+    });
   }
-  return [...journeys.values()]
+  return journeys
     .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
     .map((journey, index, sorted) => ({
       ...journey,

@@ -3,6 +3,7 @@ import { groupLegsByJourney, listPlannedLegs } from './eventTravel.js';
 function buildLeg(id, fields) {
   return {
     id,
+    teamId: 'team',
     membershipId: id,
     mode: 'flight',
     fromText: 'Hamburg',
@@ -18,7 +19,7 @@ const summarizeJourneys = legs =>
   groupLegsByJourney(legs).map(journey => [journey.date, journey.legs.map(({ id }) => id)]);
 
 it('leaves a manager’s own legs out of the team’s bookings', () => {
-  const travelLegs = [buildLeg('booked', { teamId: 'team' }), buildLeg('own', { teamId: null })];
+  const travelLegs = [buildLeg('booked'), buildLeg('own', { teamId: null })];
   expect(listPlannedLegs({ team: {}, travelLegs })).toMatchObject([{ id: 'booked' }]);
 });
 
