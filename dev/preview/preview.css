@@ -25,6 +25,29 @@ textarea {
   outline: none;
 }
 
+/* react-native-web draws a small switch with a teal thumb. This gives it the shape of a phone's. */
+div:has(> [role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :first-child {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    inset: 2px auto auto 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: #fff !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    left: 22px;
+  }
+}
+
 @media (min-width: 600px) {
   html {
     display: grid;

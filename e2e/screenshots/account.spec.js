@@ -2,7 +2,6 @@ import { createUniqueEmail } from '../../dev/api/account.mjs';
 import { TEST_PASSWORD } from '../../dev/testLogins.mjs';
 import { openSetting, signInWithForm, submitAccountDeletion } from '../support/accountSteps';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
-import { getSeasonRow } from '../support/locators';
 
 const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
@@ -49,7 +48,7 @@ test('sign up', async ({ openPhone }) => {
 test('settings', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.manager, { now: DEMO_NOW });
   const { page } = phone;
-  await expect(getSeasonRow(page, '6 Hours of Spa')).toBeVisible();
+  await phone.waitUntilFirstSynced();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await phone.capture('settings', { isDense: true });
 
@@ -84,7 +83,7 @@ test('changes to send, and signing in again', async ({ createAccount, openPhone 
     await tapButton(page, 'Save');
     await expect(page.getByText('Queued')).toBeVisible();
   };
-  await expect(getSeasonRow(page, '6 Hours of Spa')).toBeVisible();
+  await phone.waitUntilFirstSynced();
   await phone.goOffline();
   await renameUser('Alex Lindqvist');
   await phone.capture('settings-offline');

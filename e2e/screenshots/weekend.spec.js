@@ -6,6 +6,7 @@ const LONG_TEXT =
 
 async function openWeekend(openPhone, account, eventName = '6 Hours of Spa') {
   const phone = await openPhone(account, { now: DEMO_NOW });
+  await phone.waitUntilFirstSynced();
   await getSeasonRow(phone.page, eventName).click();
   await expect(phone.page.getByText(/^Track time/)).toBeVisible();
   return phone;

@@ -74,6 +74,12 @@ class Phone {
     );
   }
 
+  /** Rows show while the first sync is still running; this waits until all of it is stored. */
+  async waitUntilFirstSynced() {
+    const sql = "SELECT value FROM sync_state WHERE name = 'lastSyncedAt'";
+    await expect(async () => expect(await this.querySqlite(sql)).toHaveLength(1)).toPass();
+  }
+
   listDatabaseNames() {
     return this.page.evaluate(() => window.preview.services.sqlite.listNames());
   }

@@ -31,22 +31,28 @@ export function SyncBanner() {
       />
     );
   }
-  return isOffline && lastSyncedAt ? <OfflineBanner lastSyncedAt={lastSyncedAt} /> : null;
+  return isOffline && <OfflineBanner lastSyncedAt={lastSyncedAt} />;
 }
 
 function OfflineBanner({ lastSyncedAt }) {
   const { t } = useTranslation();
   const clock = useNow();
+  const [headline, detail] = lastSyncedAt
+    ? [
+        t('common.syncBanner.offline', { time: formatSyncTime(lastSyncedAt, clock) }),
+        t('common.syncBanner.lastSynced', { time: formatSyncAge(lastSyncedAt, clock.now) }),
+      ]
+    : [t('common.syncBanner.offlineBeforeFirstSync'), t('common.syncBanner.incomplete')];
   return (
     <View role="status" style={styles.banner}>
       <View style={styles.offlineRow}>
         <Icon source={CloudOff} color="warning" size={16} />
         <Text variant="captionStrong" color="warning" style={styles.centeredText}>
-          {t('common.syncBanner.offline', { time: formatSyncTime(lastSyncedAt, clock) })}
+          {headline}
         </Text>
       </View>
       <Text variant="caption" color="textMuted">
-        {t('common.syncBanner.lastSynced', { time: formatSyncAge(lastSyncedAt, clock.now) })}
+        {detail}
       </Text>
     </View>
   );

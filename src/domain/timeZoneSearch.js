@@ -37,13 +37,18 @@ function splitSearchWords(text) {
   return normalizeSearchText(text).split(/[\s,/_-]+/);
 }
 
+function moveToFront(zones, predicate) {
+  return [...zones.filter(predicate), ...zones.filter(zone => !predicate(zone))];
+}
+
 /**
  * The zones in which every word of `query` starts a word of the city, country or zone name.
- * Zones whose own city or country starts with `query` come first.
+ * Zones whose own city or country starts with `query` come first, and among equals the
+ * `familiarZones`, which so lead the list while `query` is empty.
  *
  * @returns {{ timeZone: string, city: string, country: string, otherCities: string[] }[]}
  */
-export function searchTimeZones(query) {
+export function searchTimeZones(query, familiarZones = []) {
   const queryWords = splitSearchWords(query);
   const matches = ZONES.filter(zone =>
     queryWords.every(queryWord => zone.searchWords.some(word => word.startsWith(queryWord))),
@@ -51,5 +56,6 @@ export function searchTimeZones(query) {
   const prefix = normalizeSearchText(query);
   const isDirectMatch = zone =>
     [zone.city, zone.country].some(name => normalizeSearchText(name).startsWith(prefix));
-  return [...matches.filter(isDirectMatch), ...matches.filter(zone => !isDirectMatch(zone))];
+  const isFamiliar = zone => familiarZones.includes(zone.timeZone);
+  return moveToFront(moveToFront(matches, isFamiliar), isDirectMatch);
 }

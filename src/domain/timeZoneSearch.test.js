@@ -10,6 +10,10 @@ it.each([
   expect(searchTimeZones(query)[0].timeZone).toBe(expected);
 });
 
+it('lists familiar zones first before anything is typed', () => {
+  expect(searchTimeZones('', ['Europe/Rome'])[0].timeZone).toBe('Europe/Rome');
+});
+
 it('finds nothing for an unknown place', () => {
   expect(searchTimeZones('atlantis')).toEqual([]);
 });

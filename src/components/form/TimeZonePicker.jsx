@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatOffset } from '../../domain/time.js';
 import { searchTimeZones } from '../../domain/timeZoneSearch.js';
+import { useEvents } from '../../hooks/useEvents';
+import { useProfile } from '../../hooks/useProfile';
 import { spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
@@ -13,11 +15,16 @@ import { SearchInput } from '../SearchInput';
 import { ModalSheet } from '../Sheet';
 import { Text } from '../Text';
 
-/** A searchable sheet of zones, each with its offset at `instant`. */
+/** A searchable sheet of zones, each with its offset at `instant`. The user's own zones lead. */
 export function TimeZonePicker({ title, value, instant, onSelect, onClose }) {
   const { t } = useTranslation();
   const listContentStyle = useListContentStyle();
   const [query, setQuery] = useState('');
+  const { data: events = [] } = useEvents();
+  const { data: profile } = useProfile();
+  const familiarZones = [
+    ...new Set([value, profile?.homeTz, ...events.map(event => event.venueTz)]),
+  ];
 
   const renderZone = ({ item: zone }) => (
     <ListRow
@@ -42,7 +49,7 @@ export function TimeZonePicker({ title, value, instant, onSelect, onClose }) {
       </View>
       <FlashList
         key={query}
-        data={searchTimeZones(query)}
+        data={searchTimeZones(query, familiarZones)}
         keyExtractor={zone => zone.timeZone}
         renderItem={renderZone}
         keyboardShouldPersistTaps="handled"
