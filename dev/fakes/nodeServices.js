@@ -1,8 +1,8 @@
-import { createFakeClock } from './clock';
-import { createConnectivityFetch, createFakeConnectivity } from './connectivity';
-import { createMemoryStorage } from './memoryStorage';
-import { createNodeSqlite } from './nodeSqlite';
-import { createRecordingServices } from './recordingServices';
+import { createFakeClock } from './clock.js';
+import { createConnectivityFetch, createFakeConnectivity } from './connectivity.js';
+import { createMemoryStorage } from './memoryStorage.js';
+import { createNodeSqlite } from './nodeSqlite.js';
+import { createRecordingServices } from './recordingServices.js';
 
 /**
  * One device's services for Node, without the two UI components. `overrides` replaces members.
