@@ -41,7 +41,10 @@ const SCOPE_JSON_QUERIES = {
     vehicles: selectEntityRows('vehicle', 'team_id = $1'),
   }),
   availability: selectScopeJson({
-    busyRanges: selectRows(busyRangeSchema, 'list_busy_ranges($1, $2) ORDER BY user_id, start_date'),
+    busyRanges: selectRows(
+      busyRangeSchema,
+      'list_busy_ranges($1, $2) ORDER BY user_id, start_date',
+    ),
   }),
 };
 
@@ -58,7 +61,11 @@ const EVENT_JSON_QUERY = selectScopeJson({
 /** Returns the rows of a user, team or availability scope as JSON text. */
 export async function readScopeJson(client, scopeKey) {
   const [kind, ...values] = scopeKey.split(':');
-  const { rows } = await queryPrepared(client, `SELECT ${SCOPE_JSON_QUERIES[kind]} AS json`, values);
+  const { rows } = await queryPrepared(
+    client,
+    `SELECT ${SCOPE_JSON_QUERIES[kind]} AS json`,
+    values,
+  );
   return rows[0].json;
 }
 

@@ -58,7 +58,10 @@ export function getErrorOutcome(error) {
   if (!INVALID_DATA_PATTERN.test(error.code)) return undefined;
   if (error.constraint in OUTCOMES_BY_CONSTRAINT) return OUTCOMES_BY_CONSTRAINT[error.constraint];
   if (error.code === FOREIGN_KEY_VIOLATION) {
-    return createRejection('INVALID_REFERENCE', 'A referenced id is unknown in this team or account');
+    return createRejection(
+      'INVALID_REFERENCE',
+      'A referenced id is unknown in this team or account',
+    );
   }
   if (error.constraint?.endsWith('_pkey')) return rejectInvalid('entityId is already in use');
   return rejectInvalid(`The row violates ${error.constraint ?? `SQLSTATE ${error.code}`}`);

@@ -52,7 +52,9 @@ export function parseChange(input, push) {
   const inputFields = parsedChange.data.fields ?? {};
   const { operations, ownerField } = ENTITIES[entity];
 
-  const hasOtherOwner = OWNER_FIELDS.some(name => (inputFields[name] ?? push.userId) !== push.userId);
+  const hasOtherOwner = OWNER_FIELDS.some(
+    name => (inputFields[name] ?? push.userId) !== push.userId,
+  );
   if (hasOtherOwner || operations?.includes(operation) === false) return { rejection: FORBIDDEN };
 
   const parsedFields = FIELDS_SCHEMAS[entity][operation].safeParse(omitIgnoredFields(inputFields));
