@@ -37,6 +37,7 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
   const saveChanges = useSaveChanges();
   const [initialValues] = useState(() => getVehicleValues(vehicle, eventId));
   const form = useEditorForm({ schema: vehicleFormSchema, defaultValues: initialValues });
+  const [addedCount, setAddedCount] = useState(0);
   const kind = useWatch({ control: form.control, name: 'kind' });
 
   const handleSave = async values => {
@@ -48,6 +49,7 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
     await handleSave(values);
     showToast({ message: t('workspace.vehicle.added', { label: values.label }) });
     form.reset({ ...initialValues, kind: values.kind, eventIds: values.eventIds });
+    setAddedCount(addedCount + 1);
     return false;
   };
 
@@ -61,6 +63,7 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
   return (
     <EditorSheet
       form={form}
+      contentKey={addedCount}
       eyebrow={teamDetail.team.name}
       title={t(vehicle ? 'workspace.vehicle.editTitle' : 'workspace.vehicles.add')}
       onSave={handleSave}
@@ -80,6 +83,7 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
         name="label"
         label={t('workspace.vehicle.name')}
         placeholder={t(`workspace.vehicle.${kind}.namePlaceholder`)}
+        autoFocus={addedCount > 0}
       />
       <TextField
         isOptional

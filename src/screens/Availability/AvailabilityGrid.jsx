@@ -1,13 +1,15 @@
 import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, spacing } from '../../theme';
 import { GridHeader } from './GridHeader';
 import { COLUMN_WIDTH, getRenderRange } from './gridLayout';
 import { CellRow, NameRow } from './GridRow';
 
 const OVERSCAN_COUNT = 6;
-// The status bar, the workspace's header, the toolbar and the tab bar take at least this much.
-const MIN_CHROME_HEIGHT = 260;
+// The workspace's header, the toolbar, the legend and the tab bar take at least this much.
+const MIN_CHROME_HEIGHT = 250;
 
 /**
  * Crew by date, virtualized on both axes. The dates scroll in the same horizontal view as the
@@ -27,8 +29,11 @@ export function AvailabilityGrid({
   highlightedMemberId,
   onPressCell,
 }) {
+  const { t } = useTranslation();
   const styles = useStyles();
+  const stateLabels = useMemo(() => t('availability.state', { returnObjects: true }), [t]);
   const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   // The first frame has only what is visible.
   const overscanCount = useDeferredValue(OVERSCAN_COUNT, 0);
   const { startIndex, endIndex } = getRenderRange({
@@ -38,7 +43,9 @@ export function AvailabilityGrid({
   });
   const rowRange = getRenderRange({
     firstIndex: scroll.rowIndex,
-    visibleCount: Math.ceil((height - MIN_CHROME_HEIGHT - headerHeight) / rowHeight),
+    visibleCount: Math.ceil(
+      (height - insets.top - insets.bottom - MIN_CHROME_HEIGHT - headerHeight) / rowHeight,
+    ),
     overscanCount,
   });
   const columns = useMemo(() => {
@@ -91,7 +98,8 @@ export function AvailabilityGrid({
                     top={getTop(offset)}
                     columns={columns}
                     teamColors={teamColors}
-                    onPressCell={onPressCell}
+                    stateLabels={stateLabels}
+                    onPress={onPressCell}
                   />
                 ))}
               </View>

@@ -1,21 +1,20 @@
-import Check from 'lucide-react-native/icons/check';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { i18n } from '../../i18n/i18n';
 import { createStyleHook } from '../../theme';
 import { CELL_SIZE, COLUMN_WIDTH, MAX_GRID_FONT_SCALE } from './gridLayout';
 
 /**
  * One member on one date; a button when the team has an event on that date. Hundreds are mounted
- * at once, so it takes its colours as props and subscribes to nothing but the colour scheme.
+ * at once, so it takes its labels and the team's colours as props.
  */
 export const GridCell = memo(function Cell({
   memberId,
   memberName,
   column,
   state,
+  stateLabels,
   teamColors,
   onPress,
 }) {
@@ -33,15 +32,14 @@ export const GridCell = memo(function Cell({
     return <View style={style} />;
   }
 
-  const stateLabel = i18n.t(`availability.state.${state}`);
-  const label = [memberName, column.label, stateLabel].join(', ');
+  const label = [memberName, column.label, stateLabels[state]].join(', ');
   const busyText = isBusy && (
     <Text
       variant="badge"
       color={state === 'conflict' ? 'danger' : 'text'}
       maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
     >
-      {i18n.t('availability.state.busy')}
+      {stateLabels.busy}
     </Text>
   );
 
@@ -55,7 +53,9 @@ export const GridCell = memo(function Cell({
   return (
     <Touchable aria-label={label} onPress={() => onPress(memberId, column)} style={style}>
       {busyText}
-      {state === 'assigned' && <Check color={teamColors.onTint} size={16} strokeWidth={2.4} />}
+      {state === 'assigned' && (
+        <View style={[styles.checkMark, { borderColor: teamColors.onTint }]} />
+      )}
       {!isBusy && state !== 'assigned' && <View style={styles.assignableMark} />}
     </Touchable>
   );
@@ -75,6 +75,15 @@ export const useCellStyles = createStyleHook(colors => ({
   unknown: { borderWidth: 1, borderColor: colors.border },
   busy: { backgroundColor: colors.busy },
   conflict: { backgroundColor: colors.dangerSurface, borderWidth: 2, borderColor: colors.danger },
+  // Two borders of a rotated box: an SVG icon in every cell would slow scrolling down.
+  checkMark: {
+    width: 7,
+    height: 12,
+    marginTop: -3,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    transform: [{ rotate: '45deg' }],
+  },
   assignableMark: {
     width: 12,
     height: 12,

@@ -1,17 +1,17 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { getCellState } from '../../domain/availability.js';
 import { getMemberName, getShortMemberName } from '../../domain/members.js';
+import { i18n } from '../../i18n/i18n';
 import { spacing } from '../../theme';
 import { GridCell } from './GridCell';
 import { CELL_SIZE, MAX_GRID_FONT_SCALE } from './gridLayout';
 
 /** The cells of one member for the rendered `columns`. */
-export const CellRow = memo(function Cells({ row, top, columns, teamColors, onPressCell }) {
+export const CellRow = memo(function Cells({ row, top, columns, ...cellProps }) {
   const memberName = getMemberName(row.member);
   return (
     <View style={[styles.row, { top }]}>
@@ -22,8 +22,7 @@ export const CellRow = memo(function Cells({ row, top, columns, teamColors, onPr
           memberName={memberName}
           column={column}
           state={getCellState(row, column)}
-          teamColors={teamColors}
-          onPress={onPressCell}
+          {...cellProps}
         />
       ))}
     </View>
@@ -31,9 +30,8 @@ export const CellRow = memo(function Cells({ row, top, columns, teamColors, onPr
 });
 
 export const NameRow = memo(function Name({ row, top, isHighlighted }) {
-  const { t } = useTranslation();
   const { member, assignments } = row;
-  const detail = member.status === 'invited' ? t('teams.members.invited') : member.jobTitle;
+  const detail = member.status === 'invited' ? i18n.t('teams.members.invited') : member.jobTitle;
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_GRID_FONT_SCALE };
 
   return (
@@ -49,7 +47,7 @@ export const NameRow = memo(function Name({ row, top, isHighlighted }) {
         )}
       </View>
       {assignments.some(assignment => assignment.isQueued) && (
-        <View accessible role="img" aria-label={t('common.queued')}>
+        <View accessible role="img" aria-label={i18n.t('common.queued')}>
           <Icon source={CloudUpload} color="warning" size={14} />
         </View>
       )}

@@ -25,7 +25,10 @@ export function getGridMetrics({ screenWidth, isLargeText, laneCount }) {
  * @returns {{ startIndex: number, endIndex: number }} `endIndex` is exclusive.
  */
 export function getRenderRange({ firstIndex, visibleCount, overscanCount }) {
-  const stepSize = Math.max(Math.floor(overscanCount / 2), 1);
+  if (overscanCount === 0) {
+    return { startIndex: firstIndex, endIndex: firstIndex + visibleCount };
+  }
+  const stepSize = Math.ceil(overscanCount / 2);
   const steppedIndex = Math.floor(firstIndex / stepSize) * stepSize;
   return {
     startIndex: Math.max(steppedIndex - overscanCount, 0),
