@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { requireChromium } from './dev/prerequisites.mjs';
 
 export default defineConfig({
@@ -7,7 +8,8 @@ export default defineConfig({
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
   ],
-  // Each worker runs a server and a browser, so the default of one worker for two cores applies.
+  // Each worker runs a server and a browser. The cap keeps PostgreSQL below 100 connections.
+  workers: Math.min(3, Math.ceil(availableParallelism() / 2)),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
