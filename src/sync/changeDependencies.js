@@ -1,4 +1,4 @@
-import { parseScopeKey } from '../domain/scopes.js';
+import { parseScopeKey, USER_SCOPE_KEY } from '../domain/scopes.js';
 
 const REFERENCE_FIELDS = [
   'eventId',
@@ -13,6 +13,8 @@ const REFERENCE_FIELDS = [
 // These have constraints across rows (one assignment per member, one invite per address, a last
 // manager), so a change can be valid only after an earlier update or delete of a sibling row.
 const ORDER_SENSITIVE_ENTITIES = ['membership', 'eventAssignment'];
+
+const SHARED_SCOPES_KEY = 'sharedScopes';
 
 /** Returns the ids of the rows that must exist on the server before `change` can apply. */
 function getReferencedIds(change) {
@@ -42,17 +44,35 @@ export function findCreateDependents(changes, rootCreates) {
   return rootByChangeId;
 }
 
+/**
+ * Returns the key of the earlier changes that `change` must follow although it needs none of their
+ * rows: publishing shows an event's edits to its crew, and a manager who demotes themselves loses
+ * the right to make team edits.
+ */
+function getPrecedingKey({ entity, entityId, scopeKey, fields }, ownMembershipIds) {
+  if (entity === 'event' && fields.status === 'published') {
+    return scopeKey;
+  }
+  return fields.role === 'crew' && ownMembershipIds.includes(entityId) ? SHARED_SCOPES_KEY : null;
+}
+
 /** Gives each change the highest `getOwnRank` among itself and all that it must be sent after. */
-function propagateRanks(changes, getOwnRank) {
+function propagateRanks(changes, ownMembershipIds, getOwnRank) {
   const rankByKey = new Map();
   return changes.map(change => {
     const rowKey = `row:${change.entityId}`;
     const siblingKey = `siblings:${change.entity}:${change.scopeKey}`;
-    const rank = [rowKey, siblingKey, ...getReferencedIds(change)].reduce(
+    const precedingKey = getPrecedingKey(change, ownMembershipIds);
+    const rank = [rowKey, siblingKey, precedingKey, ...getReferencedIds(change)].reduce(
       (highestRank, key) => Math.max(highestRank, rankByKey.get(key) ?? 0),
       getOwnRank(change),
     );
     rankByKey.set(rowKey, rank);
+    if (change.scopeKey !== USER_SCOPE_KEY) {
+      for (const key of [change.scopeKey, SHARED_SCOPES_KEY]) {
+        rankByKey.set(key, Math.max(rank, rankByKey.get(key) ?? 0));
+      }
+    }
     if (change.operation === 'create') {
       rankByKey.set(change.entityId, rank);
     } else if (ORDER_SENSITIVE_ENTITIES.includes(change.entity)) {
@@ -63,8 +83,8 @@ function propagateRanks(changes, getOwnRank) {
 }
 
 /** Moves changes that keep failing, and their dependents, behind the rest; otherwise keeps order. */
-export function sortByAttemptCount(changes) {
-  const ranks = propagateRanks(changes, change => change.attemptCount);
+export function sortByAttemptCount(changes, ownMembershipIds) {
+  const ranks = propagateRanks(changes, ownMembershipIds, change => change.attemptCount);
   return changes
     .map((change, index) => ({ change, index }))
     .sort((first, second) => ranks[first.index] - ranks[second.index] || first.index - second.index)
@@ -72,8 +92,8 @@ export function sortByAttemptCount(changes) {
 }
 
 /** Returns `changes` without `failedChange` and the changes that must be sent after it. */
-export function excludeWithDependents(changes, failedChange) {
-  const ranks = propagateRanks(changes, change =>
+export function excludeWithDependents(changes, failedChange, ownMembershipIds) {
+  const ranks = propagateRanks(changes, ownMembershipIds, change =>
     Number(change.changeId === failedChange.changeId),
   );
   return changes.filter((change, index) => ranks[index] === 0);

@@ -5,6 +5,7 @@ import {
   listWaitingChangesByIds,
 } from '../database/outboxRepository.js';
 import { getSyncState, updateSyncState } from '../database/syncStateRepository.js';
+import { getOwnMemberships } from '../database/teamQueries.js';
 import { createId } from '../domain/createId.js';
 import { excludeWithDependents, sortByAttemptCount } from './changeDependencies.js';
 import { storePushResults } from './storePushResults.js';
@@ -31,7 +32,7 @@ async function recordFailedAttempt(transaction, change) {
 }
 
 /** Returns `pushChanges()`, which sends the waiting changes and throws if any has no result. */
-export function createPusher({ store, api, getNow, onFailedChanges }) {
+export function createPusher({ store, api, userId, getNow, onFailedChanges }) {
   let batchSize = MAX_BATCH_SIZE;
 
   async function getDeviceId() {
@@ -73,10 +74,12 @@ export function createPusher({ store, api, getNow, onFailedChanges }) {
     return store.write(storePushResults, waitingChanges, results);
   }
 
-  async function pushQueue(initialQueue, failedChanges) {
+  async function pushQueue(waitingChanges, failedChanges) {
     const deviceId = await getDeviceId();
+    const ownMemberships = await store.read(getOwnMemberships, { userId });
+    const ownMembershipIds = [...ownMemberships.values()].map(({ id }) => id);
     const singleFailures = [];
-    let queue = initialQueue;
+    let queue = sortByAttemptCount(waitingChanges, ownMembershipIds);
     while (queue.length > 0 && singleFailures.length < MAX_SINGLE_FAILURE_COUNT) {
       const batch = takeBatch(queue, batchSize);
       try {
@@ -90,7 +93,7 @@ export function createPusher({ store, api, getNow, onFailedChanges }) {
         batchSize = Math.ceil(batch.length / 2);
         if (batch.length === 1) {
           await store.write(recordFailedAttempt, batch[0]);
-          queue = excludeWithDependents(queue, batch[0]);
+          queue = excludeWithDependents(queue, batch[0], ownMembershipIds);
           singleFailures.push(error);
         }
         // Retrying now would delay the pull by another timeout; the next sync uses the smaller batch.
@@ -105,7 +108,7 @@ export function createPusher({ store, api, getNow, onFailedChanges }) {
   }
 
   return async function pushChanges() {
-    const queue = sortByAttemptCount(await store.read(listWaitingChanges));
+    const queue = await store.read(listWaitingChanges);
     if (queue.length === 0) {
       batchSize = MAX_BATCH_SIZE;
       return;

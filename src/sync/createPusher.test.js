@@ -205,3 +205,41 @@ test('keeps a new assignment behind the failing delete of the previous one', asy
 
   expect(server.getRow(nextId)).toBeUndefined();
 });
+
+test("keeps the user's own demotion behind a team edit that fails", async () => {
+  const { device, server, membership, session } = await createSyncedDevice();
+  await device.update('session', session.id, { title: 'Warm-up' });
+  await device.update('membership', membership.id, { role: 'crew' });
+  failBatchesWith(server, change => change.entity === 'session');
+
+  await device.sync();
+  await device.sync();
+
+  expect(server.getRow(membership.id).role).toBe('manager');
+});
+
+test("sends another manager's demotion past a team edit that fails", async () => {
+  const { device, server, team, session } = await createSyncedDevice();
+  const invite = { teamId: team.id, inviteEmail: 'sam@gridcall.test', role: 'manager' };
+  const otherManager = server.create('membership', invite);
+  await device.sync();
+  await device.update('session', session.id, { title: 'Warm-up' });
+  await device.update('membership', otherManager.id, { role: 'crew' });
+  failBatchesWith(server, change => change.entity === 'session');
+
+  await device.sync();
+
+  expect(server.getRow(otherManager.id).role).toBe('crew');
+});
+
+test('does not publish an event before an earlier edit of its timetable', async () => {
+  const { device, server, event, session } = await createSyncedDevice({ status: 'draft' });
+  await device.update('session', session.id, { startsAt: '2027-05-08T08:30:00.000Z' });
+  await device.update('event', event.id, { status: 'published' });
+  failBatchesWith(server, change => change.entity === 'session');
+
+  await device.sync();
+  await device.sync();
+
+  expect(server.getRow(event.id).status).toBe('draft');
+});

@@ -26,7 +26,7 @@ async function captureError(task) {
 }
 
 /** Runs single syncs and holds their status. It starts none by itself; see `startScheduler`. */
-export async function createSyncEngine({ store, api, getNow, canSync, onUnexpectedError }) {
+export async function createSyncEngine({ store, api, userId, getNow, canSync, onUnexpectedError }) {
   const { lastSyncedAt = null } = await store.read(getSyncState);
   const status = createStore({
     ...INITIAL_SYNC_STATUS,
@@ -41,6 +41,7 @@ export async function createSyncEngine({ store, api, getNow, canSync, onUnexpect
   const pushChanges = createPusher({
     store,
     api,
+    userId,
     getNow,
     onFailedChanges: changes => notices.emit({ entries: changes.map(toOutboxEntry) }),
   });

@@ -37,6 +37,7 @@ export async function openAccount({ services, user, onRefusal }) {
   const engine = await createSyncEngine({
     store,
     api,
+    userId,
     getNow,
     // A refused token is presented again once per launch, to learn of a later account deletion.
     canSync: () => !isClosed && !api.isRefused(),
