@@ -40,6 +40,12 @@ module.exports = {
     },
     {
       ...sharedConfig,
+      displayName: 'recovery',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/simulation/*.test.js'],
+    },
+    {
+      ...sharedConfig,
       displayName: 'app',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver.js',

@@ -2,10 +2,11 @@ module.exports = {
   entry: [
     'dev/preview/main.jsx',
     '*.test.{js,jsx}',
-    '{dev,src}/**/*.test.{js,jsx}',
+    '{dev,simulation,src}/**/*.test.{js,jsx}',
+    'simulation/worker.mjs',
     'e2e/**/*.spec.js',
   ],
-  project: ['*.{js,jsx,mjs}', '{bench,dev,e2e,scripts,src}/**/*.{js,jsx,mjs,cjs}'],
+  project: ['*.{js,jsx,mjs}', '{bench,dev,e2e,scripts,simulation,src}/**/*.{js,jsx,mjs,cjs}'],
   // The server is a separate package with its own check.
   ignore: ['server/**'],
   // The generator exports every OpenAPI component, whether or not the app uses it.
