@@ -22,18 +22,24 @@ function getReferencedIds(change) {
   return [change.entityId, parseScopeKey(change.scopeKey).id, ...fieldIds];
 }
 
+/** Returns the ids of the rows whose deletion also deletes the row of `change`. */
+export function getParentIds(change) {
+  return [change.entityId, parseScopeKey(change.scopeKey).id, change.fields.membershipId];
+}
+
 /**
  * Finds the changes that need a row made by one of `rootCreates`, directly or through other creates.
  *
  * @param {object[]} changes In queue order.
+ * @param {(change: object) => string[]} [getNeededIds]
  * @returns {Map<string, string>} The root's `changeId` by the dependent's `changeId`.
  */
-export function findCreateDependents(changes, rootCreates) {
+export function findCreateDependents(changes, rootCreates, getNeededIds = getReferencedIds) {
   const rootChangeIds = new Set(rootCreates.map(change => change.changeId));
   const rootByEntityId = new Map();
   const rootByChangeId = new Map();
   for (const change of changes) {
-    const missingId = getReferencedIds(change).find(id => rootByEntityId.has(id));
+    const missingId = getNeededIds(change).find(id => rootByEntityId.has(id));
     if (missingId) {
       rootByChangeId.set(change.changeId, rootByEntityId.get(missingId));
     }

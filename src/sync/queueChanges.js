@@ -1,6 +1,7 @@
 import { assertCountLimits } from '../database/assertCountLimits.js';
 import {
   appendChanges,
+  clearBlockReferences,
   deleteChanges,
   listChangeGroup,
   listWaitingChanges,
@@ -10,7 +11,7 @@ import { clearScopeVersions } from '../database/syncStateRepository.js';
 import { createId } from '../domain/createId.js';
 import { applyChange, pickChangedFields } from '../domain/rowChanges.js';
 import { getRecordKey, getRowScopeKey } from '../domain/scopes.js';
-import { findCreateDependents } from './changeDependencies.js';
+import { findCreateDependents, getParentIds } from './changeDependencies.js';
 import { getSummaryRecordKeys, summarizeRow } from './changeSummary.js';
 import { rebuildRecords } from './rebuildRecords.js';
 
@@ -83,14 +84,27 @@ export async function requeueChange(transaction, changeId) {
   await rebuildRecords(transaction, failedChanges);
 }
 
-/** Deletes a change from the outbox, with the changes that cannot apply without it. */
+/** A leg survives its block, but the server rejects the id of a block that it never received. */
+async function detachWaitingLegs(transaction, waitingChanges, { operation, entityId }) {
+  const legChanges = waitingChanges.filter(change => change.fields.blockId === entityId);
+  if (operation === 'create' && legChanges.length > 0) {
+    await clearBlockReferences(transaction.execute, legChanges);
+    await rebuildRecords(transaction, legChanges);
+  }
+}
+
+/**
+ * Deletes a change from the outbox: a failed one with its group, and a waiting create with the
+ * changes of the rows that cannot exist without it.
+ */
 export async function discardChange(transaction, changeId) {
   const { execute } = transaction;
   let changes = await listChangeGroup(execute, changeId);
   if (changes[0]?.status === 'waiting') {
     const waitingChanges = await listWaitingChanges(execute);
-    const dependents = findCreateDependents(waitingChanges, changes);
+    const dependents = findCreateDependents(waitingChanges, changes, getParentIds);
     changes = [...changes, ...waitingChanges.filter(change => dependents.has(change.changeId))];
+    await detachWaitingLegs(transaction, waitingChanges, changes[0]);
     // The server may have applied a change whose response was lost; the next pull decides.
     await clearScopeVersions(
       execute,

@@ -124,3 +124,25 @@ test('discards the dependents of a waiting create and no other change', async ()
 
   expect(await device.listOutbox()).toMatchObject([{ entity: 'personalBlock' }]);
 });
+
+test('keeps a self-entered leg when the waiting create of its event is discarded', async () => {
+  const device = await createTestDevice();
+  const eventId = await device.create('event');
+  await device.create('travelLeg', { eventId });
+
+  await device.account.discard((await device.listOutbox())[0].id);
+
+  expect(await device.listOutbox()).toMatchObject([{ entity: 'travelLeg', status: 'waiting' }]);
+});
+
+test('detaches a self-entered leg when the waiting create of its block is discarded', async () => {
+  const device = await createTestDevice();
+  const blockId = await device.create('personalBlock');
+  await device.create('travelLeg', { blockId });
+
+  await device.account.discard((await device.listOutbox())[0].id);
+
+  expect(await device.listOutbox()).toMatchObject([
+    { entity: 'travelLeg', fields: { blockId: null } },
+  ]);
+});
