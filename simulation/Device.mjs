@@ -15,7 +15,8 @@ export class Device {
   /** The changes that the user saved, and has not discarded or applied again. */
   editNamesByChangeId = new Map();
   remainingCallCount = Infinity;
-  hasReplayedRefresh = false;
+  /** Whether a refresh token was revoked, or is replayed and can count as reused. */
+  canBeRefused = false;
   /** The network of the current step: resolves with what the device receives for a request. */
   handleRequest = null;
 

@@ -8,7 +8,7 @@ const PRIVATE_TEXT_PATTERN = /private:([\w-]+)/g;
 /** Returns a value for a field that only `user` may receive. */
 export const createPrivateText = (user, suffix) => `private:${user.id} ${suffix}`;
 
-/** Invariant: no private field reaches anyone else. `text` is a response body or a stored row. */
+/** Invariant: no private field reaches anyone else. `text` is a response body. */
 export function assertNoPrivateText(text, user) {
   for (const [, ownerId] of text.matchAll(PRIVATE_TEXT_PATTERN)) {
     assert.equal(ownerId, user.id, `${user.email} received a private field of another user`);
@@ -114,5 +114,23 @@ export async function assertWritesAccountedFor(device, writeModel) {
       status === 'waiting' || status === writeModel.getStatus(id),
       `${device.name} lists a change as ${status}, with server status ${writeModel.getStatus(id)}`,
     );
+  }
+}
+
+/** Invariant: whatever was pulled since, a row shows its last waiting change and is marked queued. */
+export async function assertWaitingChangesShown(device) {
+  const changes = await device.query(`
+    SELECT operation, fields, data, is_queued FROM outbox LEFT JOIN records USING (entity, entity_id)
+    WHERE sequence_number IN (
+      SELECT max(sequence_number) FROM outbox WHERE status = 'waiting' GROUP BY entity_id)`);
+  for (const { operation, fields, data, is_queued: isQueued } of changes) {
+    const row = JSON.parse(data);
+    const isShown = {
+      delete: row === null,
+      create: isQueued === 1,
+      // The row of an update can have been deleted or hidden.
+      update: !row || (isQueued === 1 && isDeepStrictEqual(row, { ...row, ...JSON.parse(fields) })),
+    }[operation];
+    assert.ok(isShown, `${device.name} shows ${data} for the waiting ${operation} ${fields}`);
   }
 }

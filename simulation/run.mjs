@@ -14,7 +14,7 @@ const PROGRESS_INTERVAL = 100;
 const FULL_COVERAGE_SEED_COUNT = 200;
 
 const EXPECTED_NAMES = {
-  faults: [...Object.keys(FAULTS), 'crash', 'expiredToken', 'clockChange'],
+  faults: [...Object.keys(FAULTS), 'crash', 'expiredToken', 'revokedToken', 'clockChange'],
   results: ['applied', 'replayed', 'superseded', 'FORBIDDEN', 'NOT_FOUND', 'LAST_MANAGER'],
   actions: [...TEAM_ACTION_NAMES, 'applyAgain', 'discard', 'signInAgain'],
   'applied edits': Object.keys(EDITS),

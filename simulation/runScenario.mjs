@@ -2,10 +2,18 @@ import assert from 'node:assert/strict';
 import {
   assertDeviceMatchesModel,
   assertDeviceMatchesPull,
+  assertWaitingChangesShown,
   assertWritesAccountedFor,
 } from './invariants.mjs';
 import { canApplyFault, FAULTS, losePush } from './network.mjs';
-import { runOutboxAction, runTeamAction, saveEdit, signInIfRequired } from './userActions.mjs';
+import {
+  revokeTokens,
+  runOutboxAction,
+  runTeamAction,
+  saveEdit,
+  signInIfRequired,
+  trackNewChanges,
+} from './userActions.mjs';
 import { createWorld, sendAsUser } from './world.mjs';
 
 const STEP_DURATION_MS = 10_000;
@@ -32,7 +40,7 @@ function applyFault(world, device, request, { name, otherDeviceIndex, edit }) {
     server,
     request,
     delayRequest() {
-      device.hasReplayedRefresh ||= request.path === '/auth/refresh';
+      device.canBeRefused ||= request.path === '/auth/refresh';
       world.delayedRequests.push(request);
     },
     pullOnOtherDevice: () => syncDevice(world, otherDevice, next => losePush(server, next)),
@@ -99,12 +107,17 @@ async function runStep(world, step) {
   }
   device.handleRequest = server.sendRequest;
   await signInIfRequired(world, device);
+  if (step.hasRevokedTokens) {
+    await revokeTokens(world, device);
+  }
 
   const turn = () => runDeviceTurn(world, device, step);
   if (await device.runUntilCrash(step.callCountUntilCrash, turn)) {
     counters.increment('faults', 'crash');
+    await trackNewChanges(device, 'other');
   }
   throwClientError(world);
+  await assertWaitingChangesShown(device);
   await assertWritesAccountedFor(device, server.writeModel);
 }
 

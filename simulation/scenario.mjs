@@ -54,6 +54,7 @@ const fault = fc.record({
 const step = fc.record({
   deviceIndex,
   hasExpiredTokens: createOptional(2, fc.constant(true)),
+  hasRevokedTokens: createOptional(1, fc.constant(true)),
   deliversDelayedRequest: createOptional(20, fc.constant(true)),
   clockOffsetMs: createOptional(3, clockOffsetMs),
   callCountUntilCrash: createOptional(20, fc.nat(90)),

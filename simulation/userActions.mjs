@@ -8,14 +8,10 @@ async function createDeviceContext(world, device, choices) {
   return createEditContext({ world, user: device.user, unsortedRows, choices });
 }
 
-const listChangeIds = async device =>
-  (await device.query('SELECT change_id FROM outbox')).map(row => row.change_id);
-
-/** Runs `write`, and records the changes that it queued. Resolves with their count. */
-async function recordQueuedChanges(device, editName, write) {
-  const previousIds = await listChangeIds(device);
-  await write();
-  const newIds = (await listChangeIds(device)).filter(id => !previousIds.includes(id));
+/** Starts to track the outbox's untracked changes under `editName`. Resolves with their count. */
+export async function trackNewChanges(device, editName) {
+  const rows = await device.query('SELECT change_id FROM outbox');
+  const newIds = rows.map(row => row.change_id).filter(id => !device.editNamesByChangeId.has(id));
   newIds.forEach(id => device.editNamesByChangeId.set(id, editName));
   return newIds.length;
 }
@@ -26,12 +22,16 @@ export async function saveEdit(world, device, { editNames, choices }) {
   if (!change) {
     return;
   }
-  const queuedCount = await recordQueuedChanges(device, editName, () =>
-    device.account.saveChanges([change]),
-  );
+  await device.account.saveChanges([change]);
+  const queuedCount = await trackNewChanges(device, editName);
   // An update that repeats the stored values queues nothing.
   assert.ok(queuedCount === 1 || change.operation === 'update', `${editName} was not queued`);
 }
+
+/** Whether discarding the create of an event or a membership may also discard this entry. */
+const canHaveParent = ({ entity, fields }) =>
+  !['user', 'team', 'membership', 'vehicle', 'event', 'personalBlock'].includes(entity) &&
+  fields.teamId !== null;
 
 /** Presses "Apply again" or "Discard" on an entry of "Changes to send". */
 export async function runOutboxAction(world, device, { name, choice }) {
@@ -42,20 +42,16 @@ export async function runOutboxAction(world, device, { name, choice }) {
     return;
   }
   const entry = entries[choice % entries.length];
-  // Forgotten first, because a crash can follow the commit. Discarding a waiting create also
-  // discards the changes that need its row, so all later waiting changes are read again.
-  const affectedEntries =
-    entry.status === 'waiting' && entry.operation === 'create'
-      ? entries.slice(entries.indexOf(entry))
-      : [entry, ...entry.dependents];
-  const previousNames = new Map(device.editNamesByChangeId);
+  // Forgotten first, because a crash can follow the commit. Those that remain are added back.
+  const isWaitingCreate = entry.status === 'waiting' && entry.operation === 'create';
+  const affectedEntries = isWaitingCreate
+    ? entries.filter(other => other.entityId === entry.entityId || canHaveParent(other))
+    : [entry, ...entry.dependents];
   affectedEntries.forEach(({ id }) => device.editNamesByChangeId.delete(id));
 
-  const queuedCount = await recordQueuedChanges(device, name, () => device.account[name](entry.id));
-  assert.equal(queuedCount, name === 'applyAgain' ? affectedEntries.length : 0);
-  for (const id of await listChangeIds(device)) {
-    device.editNamesByChangeId.set(id, previousNames.get(id) ?? name);
-  }
+  await device.account[name](entry.id);
+  const queuedCount = await trackNewChanges(device, 'other');
+  assert.ok(name === 'discard' || queuedCount === affectedEntries.length, 'A group was not queued');
   world.counters.increment('actions', name);
 }
 
@@ -82,10 +78,19 @@ export async function runTeamAction(world, device, { name, choice }) {
   }
 }
 
-/** Signs in if the app asks for it, which only the reuse of a refresh token may cause. */
+/** Revokes the device's tokens, as a password change on another phone does. */
+export async function revokeTokens({ server, counters }, device) {
+  const { refreshToken } = await device.account.api.getTokenPair();
+  const { user } = device;
+  await server.sendRequest({ user, method: 'POST', path: '/auth/logout', body: { refreshToken } });
+  device.canBeRefused = true;
+  counters.increment('faults', 'revokedToken');
+}
+
+/** Signs in if the app asks for it, which only a revoked or reused refresh token may cause. */
 export async function signInIfRequired(world, device) {
   if (device.client.state.getState().isReauthenticationRequired) {
-    assert.ok(device.hasReplayedRefresh, `${device.name} asks for a sign-in without token reuse`);
+    assert.ok(device.canBeRefused, `${device.name} asks for a sign-in with a valid token`);
     await device.client.authActions.signIn({ email: device.user.email, password: TEST_PASSWORD });
     world.counters.increment('actions', 'signInAgain');
   }
