@@ -15,12 +15,17 @@ async function listOwnLegs(account) {
   return travelLegs.sort((first, second) => first.departAt.localeCompare(second.departAt));
 }
 
-test('adds a flight and its return to an event', async ({ createAccount, openPhone }) => {
+test('adds a flight and its return to an event while offline', async ({
+  createAccount,
+  openPhone,
+}) => {
   const account = await createAccount();
   const event = await account.create('event', { name: 'Fuji 1000 km', venueTz: 'Asia/Tokyo' });
   const phone = await openPhone(account, { now: BEFORE_SPA });
   const { page } = phone;
   await openPlanner(page);
+  await expect(page.getByText('Track days')).toBeVisible();
+  await phone.goOffline();
   await page.getByRole('button', { name: 'Add travel' }).click();
   await getPickerField(page, 'Event or block').click();
   await page.getByRole('radio', { name: 'Fuji 1000 km' }).click();
@@ -38,6 +43,7 @@ test('adds a flight and its return to an event', async ({ createAccount, openPho
   await pressSheetButton(page, 'Save');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
+  await phone.goOnline();
   const sharedFields = { eventId: event.id, bookingRef: 'K7Q2LM' };
   await expect
     .poll(() => listOwnLegs(account))

@@ -28,10 +28,18 @@ export function listKnownLocations(legs) {
     .map(({ text, timeZone }) => ({ text, timeZone }));
 }
 
-/** The first `locations` that complete `query`, except `otherEndText`. */
+function findLocation(locations, text) {
+  const searchText = normalizeSearchText(text);
+  return locations.find(location => normalizeSearchText(location.text) === searchText);
+}
+
+/** The first `locations` that complete `query`, except `otherEndText`; none once it names one. */
 export function suggestLocations(locations, { query, otherEndText }) {
+  if (findLocation(locations, query)) {
+    return [];
+  }
   const prefix = normalizeSearchText(query);
-  const seenTexts = new Set([prefix, normalizeSearchText(otherEndText)]);
+  const seenTexts = new Set([normalizeSearchText(otherEndText)]);
   const suggestions = [];
   for (const location of locations) {
     const text = normalizeSearchText(location.text);
@@ -46,20 +54,26 @@ export function suggestLocations(locations, { query, otherEndText }) {
   return suggestions;
 }
 
-/**
- * The zone of the city that `text` starts with (`Tokyo Haneda`), if its clocks differ from those
- * of `timeZone` at `instant`; otherwise null. City names are ambiguous, so it is only offered.
- */
-export function suggestTimeZone(text, { timeZone, instant }) {
+/** The zones that have a city whose name starts `text`, as in `Tokyo Haneda`. */
+function listCityZones(text) {
   const words = `${normalizeSearchText(text).replace(/[\s,/-]+/g, ' ')} `;
   const [firstWord] = words.split(' ');
   const isNamed = city => words.startsWith(`${normalizeSearchText(city)} `);
-  const zones = (firstWord ? searchTimeZones(firstWord) : []).filter(zone =>
+  return (firstWord ? searchTimeZones(firstWord) : []).filter(zone =>
     [zone.city, ...zone.otherCities].some(isNamed),
   );
-  const hasSameOffset = zone =>
-    getOffsetMinutes(instant, zone.timeZone) === getOffsetMinutes(instant, timeZone);
-  return zones.length === 0 || zones.some(hasSameOffset) ? null : zones[0].timeZone;
+}
+
+/**
+ * The zone of the known location or city that `text` names, if its clocks differ from those of
+ * `timeZone` at `instant`; otherwise null. Names are ambiguous, so the zone is only offered.
+ */
+export function suggestTimeZone(text, { locations, timeZone, instant }) {
+  const knownLocation = findLocation(locations, text);
+  const matches = knownLocation ? [knownLocation] : listCityZones(text);
+  const hasSameOffset = match =>
+    getOffsetMinutes(instant, match.timeZone) === getOffsetMinutes(instant, timeZone);
+  return matches.length === 0 || matches.some(hasSameOffset) ? null : matches[0].timeZone;
 }
 
 /** The events and blocks nearest to `date`, and always the one with `parentId`, in date order. */

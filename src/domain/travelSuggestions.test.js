@@ -27,6 +27,10 @@ describe('locations', () => {
     expect(listTexts('zu')).toEqual(['Zürich']);
   });
 
+  test('stop once the text names one', () => {
+    expect(listTexts('Hamburg')).toEqual([]);
+  });
+
   test('leave out the other end of the leg', () => {
     expect(listTexts('', 'hamburg')).toEqual(['Zürich', 'Austin']);
   });
@@ -39,10 +43,12 @@ describe('suggestTimeZone', () => {
     ['Sao Paulo', 'America/Sao_Paulo'],
     ['Brussels', null],
     ['Lond', null],
-    ['Folkestone', null],
+    ['Rimini', null],
+    ['folkestone', 'Europe/London'],
     ['', null],
   ])('gives "%s" the zone %s when Berlin is chosen', (text, expected) => {
-    const options = { timeZone: 'Europe/Berlin', instant: '2027-05-06T12:00:00.000Z' };
+    const locations = [{ text: 'Folkestone', timeZone: 'Europe/London' }];
+    const options = { locations, timeZone: 'Europe/Berlin', instant: '2027-05-06T12:00:00.000Z' };
     expect(suggestTimeZone(text, options)).toBe(expected);
   });
 });

@@ -59,6 +59,6 @@ const useStyles = createStyleHook(colors => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  wideTile: { minWidth: '45%' },
+  wideTile: { flexBasis: '45%' },
   selected: { backgroundColor: colors.text },
 }));

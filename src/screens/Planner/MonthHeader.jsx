@@ -37,7 +37,11 @@ export function MonthHeader({ month, today, onStep, onToday }) {
         </Text>
       </Text>
       {month !== getMonth(today) && (
-        <Touchable aria-label={t('planner.goToToday')} onPress={onToday} style={styles.todayButton}>
+        <Touchable
+          aria-label={t('planner.goToToday', { date: formatDate(today, 'dayMonth') })}
+          onPress={onToday}
+          style={styles.todayButton}
+        >
           <View style={styles.todayIcon}>
             <Text variant="badge" color="accent" maxFontSizeMultiplier={1}>
               {formatDate(today, 'day')}

@@ -53,7 +53,12 @@ export function LegEndFields({ end, locations, pickerDefault, onPick }) {
         pickerDefault={pickerDefault}
         onPick={onPick}
       />
-      <TimeZoneChips end={end} values={values} locationText={values[textName]} />
+      <TimeZoneChips
+        end={end}
+        values={values}
+        locations={locations}
+        locationText={values[textName]}
+      />
     </View>
   );
 }

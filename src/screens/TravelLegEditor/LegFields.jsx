@@ -32,7 +32,13 @@ export function LegFields({ knownLegs, parent, date, children }) {
   const form = useFormContext();
   const values = useWatch();
   const knownLocations = useMemo(() => listKnownLocations(knownLegs), [knownLegs]);
-  const venues = parent?.venueName ? [{ text: parent.venueName, timeZone: parent.venueTz }] : [];
+  const destinations = useMemo(
+    () =>
+      parent?.venueName
+        ? [{ text: parent.venueName, timeZone: parent.venueTz }, ...knownLocations]
+        : knownLocations,
+    [parent, knownLocations],
+  );
   const overnightDate = getOvernightArrivalDate(values);
   const modeOptions = TRAVEL_MODES.map(mode => ({
     value: mode,
@@ -57,11 +63,7 @@ export function LegFields({ knownLegs, parent, date, children }) {
         onPick={adjustArrivalDate}
       />
       <DurationDivider mode={values.mode} minuteCount={getDurationMinutes(values)} />
-      <LegEndFields
-        end="arrive"
-        locations={[...venues, ...knownLocations]}
-        pickerDefault={estimateArrival(values)}
-      />
+      <LegEndFields end="arrive" locations={destinations} pickerDefault={estimateArrival(values)} />
       {overnightDate && (
         <Button
           isCompact

@@ -2,15 +2,13 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EditorSheet } from '../../components/form/EditorSheet';
-import { showToast } from '../../components/Toast';
 import { getReturnValues } from '../../domain/forms/travelLegForm.js';
-import { getLegTitle } from '../../i18n/rowTitles';
 
 /**
  * The `EditorSheet` of an own or team-booked leg, which adds the title and "Add return". `leg` is
  * absent for a new leg; `parent` is the event or block whose last day dates the return.
  */
-export function LegSheet({ form, leg, parent, newTitle, onSave, ...sheetProps }) {
+export function LegSheet({ form, leg, parent, eyebrow, newTitle, onSave, ...sheetProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { eventId, isTeamBooking, returnValues } = useRoute().params ?? {};
@@ -21,7 +19,6 @@ export function LegSheet({ form, leg, parent, newTitle, onSave, ...sheetProps })
   const saveAndAddReturn = async values => {
     if (hasUnsavedLeg) {
       await onSave(values);
-      showToast({ message: t('travel.saved', { route: getLegTitle(values) }) });
     }
     navigation.replace('TravelLegEditor', {
       eventId,
@@ -34,6 +31,7 @@ export function LegSheet({ form, leg, parent, newTitle, onSave, ...sheetProps })
   return (
     <EditorSheet
       form={form}
+      eyebrow={returnValues ? t('travel.outboundSaved') : eyebrow}
       title={leg ? t('travel.editTitle') : createTitle}
       onSave={onSave}
       secondarySave={

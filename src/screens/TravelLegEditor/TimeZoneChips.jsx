@@ -11,8 +11,8 @@ import { formatOffset, getZoneCity } from '../../domain/time.js';
 import { suggestTimeZone } from '../../domain/travelSuggestions.js';
 import { useToday } from '../../hooks/useToday';
 
-/** Shows and changes the zone of one `end`, and offers the zone of the city in `locationText`. */
-export function TimeZoneChips({ end, values, locationText }) {
+/** Shows and changes the zone of one `end`, and offers the zone that `locationText` implies. */
+export function TimeZoneChips({ end, values, locations, locationText }) {
   const { t } = useTranslation();
   const today = useToday();
   const { field } = useController({ name: `${end}Tz` });
@@ -21,8 +21,8 @@ export function TimeZoneChips({ end, values, locationText }) {
   const instant =
     resolveWallTime(values, end, timeZone) ?? `${values[`${end}Date`] || today}T12:00:00.000Z`;
   const suggestedZone = useMemo(
-    () => suggestTimeZone(locationText, { timeZone, instant }),
-    [locationText, timeZone, instant],
+    () => suggestTimeZone(locationText, { locations, timeZone, instant }),
+    [locationText, locations, timeZone, instant],
   );
   const label = t(`travel.${end}.timeZone`);
   const value = t('weekend.leg.zone', {
