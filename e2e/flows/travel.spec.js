@@ -24,7 +24,7 @@ test('adds a flight and its return to an event while offline', async ({
   const phone = await openPhone(account, { now: BEFORE_SPA });
   const { page } = phone;
   await openPlanner(page);
-  await expect(page.getByText('Track days')).toBeVisible();
+  await phone.waitUntilFirstSynced();
   await phone.goOffline();
   await page.getByRole('button', { name: 'Add travel' }).click();
   await getPickerField(page, 'Event or block').click();
@@ -102,10 +102,10 @@ test('books a flight for two members, who each see only their own, read-only', a
     (await account.pullScope(`event:${event.id}`))?.travelLegs;
   const managerPhone = await openPhone(manager, { now: BEFORE_SPA });
   const { page } = managerPhone;
+  await managerPhone.waitUntilFirstSynced();
   await openWorkspace(page, TEAM_NAME);
   await getSeasonRow(page, '6 Hours of Spa').click();
   await page.getByRole('button', { name: /^Travel/ }).click();
-  await page.getByRole('button', { name: 'Book travel' }).click();
 
   await getPickerField(page, 'Travellers').click();
   await page.getByRole('checkbox', { name: 'Jo Okafor' }).click();
@@ -120,6 +120,7 @@ test('books a flight for two members, who each see only their own, read-only', a
   await pressSheetButton(page, 'Save for 2 travellers');
   await expect.poll(() => listBookedLegs(member)).toMatchObject([{ membershipId: membership.id }]);
 
+  await page.getByRole('button', { name: /^Travel/ }).click();
   await page.getByRole('button', { name: 'Jo Okafor' }).click();
   await pressSheetButton(page, 'Edit for all 2 on this trip');
   await pickValue(managerPhone, 'Arrival time', '08:45');

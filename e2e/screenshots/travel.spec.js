@@ -8,6 +8,7 @@ const BEFORE_SPA = '2027-05-01T08:00:00.000Z';
 test('own travel', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.freelancer, { now: BEFORE_SPA });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await getSeasonRow(page, 'GT Sprint, round 2').click();
   await page.getByRole('button', { name: 'Add my own travel' }).click();
   await phone.goOffline();
@@ -37,6 +38,7 @@ test('own travel', async ({ demo, openPhone }) => {
 test('team booking', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.manager, { now: BEFORE_SPA });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openWorkspace(page, 'Nordlicht Racing');
   await getSeasonRow(page, '6 Hours of Spa').click();
   await page.getByRole('button', { name: /^Travel/ }).click();
