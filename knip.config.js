@@ -1,5 +1,6 @@
 module.exports = {
   entry: [
+    'bench/processes/*.mjs',
     'dev/preview/main.jsx',
     '*.test.{js,jsx}',
     '{dev,simulation,src}/**/*.test.{js,jsx}',

@@ -40,6 +40,7 @@ export async function startTestBackend({ processCount = 1 } = {}) {
   return {
     apiUrl: apiUrls[0],
     apiUrls,
+    getApiPids: () => apiProcesses.map(api => api.pid),
     databaseUrl: database.url,
     fetch: (...parameters) => fetch(...parameters),
     mailSink,

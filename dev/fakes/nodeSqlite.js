@@ -1,4 +1,6 @@
 import Database from 'better-sqlite3';
+import { rmSync } from 'node:fs';
+import path from 'node:path';
 
 /** op-sqlite binds booleans and whole numbers as integers; better-sqlite3 does neither itself. */
 function toBinding(value) {
@@ -6,15 +8,15 @@ function toBinding(value) {
 }
 
 /**
- * The `sqlite` service for Node, on real SQLite in memory. A database outlives its connection
- * until `remove`, so opening the same name again acts as an app restart.
+ * The `sqlite` service for Node, on real SQLite: in memory, or in files under `directory`. A database
+ * outlives its connection until `remove`, so opening the same name again acts as an app restart.
  */
-export function createNodeSqlite() {
+export function createNodeSqlite({ directory } = {}) {
   const databases = new Map();
 
   async function open(name) {
     if (!databases.has(name)) {
-      databases.set(name, new Database(':memory:'));
+      databases.set(name, new Database(directory ? path.join(directory, name) : ':memory:'));
     }
     const database = databases.get(name);
     let isOpen = true;
@@ -44,6 +46,9 @@ export function createNodeSqlite() {
   async function remove(name) {
     databases.get(name)?.close();
     databases.delete(name);
+    if (directory) {
+      rmSync(path.join(directory, name), { force: true });
+    }
   }
 
   return { open, remove, listNames: () => [...databases.keys()] };
