@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
+  'nanoid',
   'standard-navigation',
   'uuid',
 ];

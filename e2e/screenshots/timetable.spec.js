@@ -39,7 +39,7 @@ test('a first paste', async ({ createAccount, openPhone }) => {
   const phone = await openPaste(openPhone, account);
   const { page } = phone;
   await phone.capture('paste-empty', { isDense: true });
-  await page.getByRole('textbox', { name: 'Timetable text' }).fill('09:00 Race\n'.repeat(9100));
+  await page.getByRole('textbox', { name: 'Timetable text' }).fill('09:00 Race '.repeat(9100));
   await phone.capture('paste-too-long');
 
   await previewTimetable(page, WEEKEND_TIMETABLE);

@@ -7,6 +7,7 @@ import { buildTimeline, formatTabTime, listDayItems, listDayOffsets } from './ti
  * @property {(item: object) => string} getItemTitle
  * @property {(offsets: string) => string} formatZone
  * @property {string} unconfirmed
+ * @property {string} unassigned
  * @property {string} until
  * @property {string} cancelled
  * @property {string} empty
@@ -26,7 +27,11 @@ function formatItem(item, { event, memberships }, date, labels) {
     .filter(member => member.status === 'active' && item.assigneeIds?.includes(member.id))
     .map(getMemberName);
   const heading = `${item.isTimeConfirmed ? times : labels.unconfirmed} ${labels.getItemTitle(item)}`;
-  const details = [item.location, names.join(', '), item.note.replace(/\s*\n\s*/g, ' ')];
+  const details = [
+    item.location,
+    item.needsAssignee ? labels.unassigned : names.join(', '),
+    item.note.replace(/\s*\n\s*/g, ' '),
+  ];
   return [heading, ...details].filter(Boolean).join(' · ');
 }
 

@@ -10,6 +10,7 @@ const LABELS = {
   getItemTitle: item => item.title ?? item.kind,
   formatZone: offsets => `Track time ${offsets}`,
   unconfirmed: 'TBC',
+  unassigned: 'Nobody assigned',
   until: 'until',
   cancelled: 'CANCELLED',
   empty: 'Nothing planned',
@@ -53,6 +54,11 @@ describe('formatDaySheet', () => {
       scheduleItems: [buildScheduleItem('Debrief', '08 16:00', { assigneeIds: ['ana', 'ben'] })],
     });
     expect(lines[3]).toBe('16:00 Debrief · Ana Silva');
+  });
+
+  it('says when an item has lost its assignees', () => {
+    const scheduleItems = [buildScheduleItem('Debrief', '08 16:00', { needsAssignee: true })];
+    expect(listSheetLines({ scheduleItems })[3]).toBe('16:00 Debrief · Nobody assigned');
   });
 
   it('holds no travel or hotel details', () => {

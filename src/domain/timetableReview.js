@@ -50,7 +50,11 @@ function fitTextFields({ title, location, note }) {
 function proposeEnd(sessions, index) {
   const { startsAt } = sessions[index];
   const latestEnd = addMinutes(startsAt, PROPOSED_DURATION_MINUTES);
-  const nextStart = sessions.find(session => session.startsAt > startsAt)?.startsAt;
+  let nextIndex = index + 1;
+  while (sessions[nextIndex]?.startsAt === startsAt) {
+    nextIndex += 1;
+  }
+  const nextStart = sessions[nextIndex]?.startsAt;
   return nextStart < latestEnd ? nextStart : latestEnd;
 }
 

@@ -8,6 +8,7 @@ export function getDaySheetText(detail, date) {
     getItemTitle,
     formatZone: offset => i18n.t('weekend.trackTime', { offset }),
     unconfirmed: i18n.t('weekend.tbc'),
+    unassigned: i18n.t('weekend.item.unassigned'),
     until: i18n.t('weekend.until'),
     cancelled: i18n.t('timetable.share.cancelled'),
     empty: i18n.t('weekend.emptyDay.title'),

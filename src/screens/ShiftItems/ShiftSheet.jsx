@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { showErrorToast } from '../../components/showErrorToast';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { formatDate, formatDuration } from '../../domain/dateFormat.js';
@@ -40,7 +41,7 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
       await saveChanges(undoChanges);
       showToast({ message: t('timetable.shift.undone') });
     } catch (error) {
-      showToast({ message: getErrorMessage(error), isError: true });
+      showErrorToast(error);
     }
   };
 

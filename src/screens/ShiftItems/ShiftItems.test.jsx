@@ -1,0 +1,27 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, renderPersonalEvent } from '../../../dev/testing/personalEvent';
+
+async function renderShiftSheet() {
+  const app = await renderPersonalEvent([['session']]);
+  await app.openWeekend();
+  await pressButton(/On track/);
+  await pressButton('Running late?');
+  await screen.findByText('Move 1 item');
+  return app;
+}
+
+it('moves by single minutes after the step is changed', async () => {
+  await renderShiftSheet();
+  await pressButton(/steps of 5/);
+  await pressButton('1 minute earlier');
+  expect(await screen.findByLabelText('Free Practice, 10:14, was 10:00')).toBeOnTheScreen();
+});
+
+it('undoes a move that was made offline', async () => {
+  const { setConnected } = await renderShiftSheet();
+  await setConnected(false);
+  await pressButton('Move 1 item');
+  await screen.findByText('10:15');
+  await pressButton('Undo');
+  expect(await screen.findByText('10:00')).toBeOnTheScreen();
+});
