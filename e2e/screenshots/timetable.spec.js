@@ -100,7 +100,9 @@ test('duplicate', async ({ demo, openPhone }) => {
 test('share', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.freelancer, { now: DEMO_NOW });
   const { page } = phone;
+  await expect(getSeasonRow(page, 'GT Sprint, round 2')).toBeVisible();
   await pressButton(page, 'Share season');
+  await expect(page.getByText('In the file')).toBeVisible();
   await phone.capture('share-season', { isDense: true });
   await pressButton(page, 'Close');
   await getSeasonRow(page, EVENT_NAME).click();

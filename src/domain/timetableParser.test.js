@@ -55,6 +55,14 @@ describe('parseTimetable', () => {
     ]);
   });
 
+  it('does not read a race name in a page header as a time', () => {
+    expect(summarizeTimetable(['Friday', '09:00 A', '6H Spa', '10:00 B'])).toEqual([
+      'Fri 09:00 A',
+      'Fri 10:00 B',
+      'line 3: noTime',
+    ]);
+  });
+
   it('lists a dated row without a time', () => {
     expect(summarizeTimetable(['Fri 09:00 Test', 'Sat Parade', 'Sun 14:00 Race'])).toEqual([
       'Fri 09:00 Test',

@@ -1,3 +1,4 @@
+import { RANK } from './clockTokens.js';
 import { isHeaderText, readHeaderColumns } from './columnRoles.js';
 import { foldText, getCellContext } from './foldedText.js';
 import { readLine } from './lineReader.js';
@@ -83,6 +84,19 @@ function classifyTableRow(content) {
   return { ...content, type: content.dates.length > 0 ? 'day' : 'text' };
 }
 
+/** The 6H of a page title "6H Spa" is no time in a text whose other times all read "09:00". */
+function demoteStrayTimes(entries) {
+  const styles = entries.filter(entry => entry.range).map(entry => entry.range.start.style);
+  const isStray = ({ range }) =>
+    range?.rank === RANK.weak &&
+    range.start.style !== 'word' &&
+    styles.length > 2 &&
+    styles.indexOf(range.start.style) === styles.lastIndexOf(range.start.style);
+  return entries.map(entry =>
+    isStray(entry) ? { type: 'text', title: '', dates: [], lines: entry.lines } : entry,
+  );
+}
+
 /**
  * @param {import('./records.js').TextRecord[]} records
  * @returns {Entry[]} At least one for each record.
@@ -126,7 +140,7 @@ export function readEntries(records, context) {
     return [isStartMissing ? { ...entry, reason: 'noTime' } : entry];
   }
 
-  return records.flatMap(record =>
-    readRecord(record).map(entry => ({ ...entry, lines: record.lines })),
+  return demoteStrayTimes(
+    records.flatMap(record => readRecord(record).map(entry => ({ ...entry, lines: record.lines }))),
   );
 }

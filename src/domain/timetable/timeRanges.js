@@ -6,6 +6,7 @@ import { isVenueZone } from './timeZoneLabels.js';
  * @typedef {object} TimeRange
  * @property {import('./clockTokens.js').ClockToken} start
  * @property {import('./clockTokens.js').ClockToken} [end]
+ * @property {number} rank One of `RANK`.
  * @property {boolean} [isColumnPair] No dash joins the two, so `end` may be a duration.
  * @property {import('./timeZoneLabels.js').ZoneLabel} [zone]
  */

@@ -47,6 +47,15 @@ it('saves a corrected end', async () => {
   await expectSavedSessions(app, [{ endsAt: '2027-05-08T13:00:00.000Z' }]);
 });
 
+it('asks before a correction is discarded', async () => {
+  await renderPreview('Saturday\n09:00 Race');
+  await pressButton('Correct Race');
+  fireEvent.press(await screen.findByRole('radio', { name: '6 h' }));
+  await screen.findByRole('radio', { name: '6 h', checked: true });
+  await pressButton('Close');
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
 it('adds a listed line as an unconfirmed session', async () => {
   const app = await renderPreview('Saturday\nTBC Parade');
   await pressButton(/Line 2 · Time still to be confirmed/);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, ChipRow } from '../../components/Chip';
+import { useConfirm } from '../../components/Confirmation';
 import { Notice } from '../../components/Notice';
 import { SearchInput } from '../../components/SearchInput';
 import { Text } from '../../components/Text';
@@ -14,6 +15,23 @@ import { spacing } from '../../theme';
 /** Asks for the day of the rows that the text gives none. */
 export function DayQuestion({ event, review }) {
   const { t } = useTranslation();
+  const confirm = useConfirm();
+
+  const handleSelect = async date => {
+    const canReset =
+      !review.hasCorrections ||
+      (await confirm({
+        title: t('timetable.review.changeDayTitle'),
+        message: t('timetable.review.changeDayMessage'),
+        confirmLabel: t('timetable.review.changeDayConfirm', {
+          day: formatDate(date, 'weekdayDay'),
+        }),
+      }));
+    if (canReset) {
+      review.readText(review.text, date);
+    }
+  };
+
   return (
     <View style={styles.group}>
       <Notice
@@ -28,7 +46,7 @@ export function DayQuestion({ event, review }) {
             role="radio"
             label={formatDate(date, 'weekdayDay')}
             isSelected={date === review.defaultDate}
-            onPress={() => review.readText(review.text, date)}
+            onPress={() => handleSelect(date)}
           />
         ))}
       </ChipRow>

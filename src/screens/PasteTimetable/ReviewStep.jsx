@@ -26,7 +26,7 @@ export function ReviewStep({ eventDetail, review, save, onEditText }) {
 
   const header = (
     <BackHeader
-      eyebrow={t('event.item.eyebrow', { city: getZoneCity(eventDetail.event.venueTz) })}
+      eyebrow={t('timetable.review.eyebrow', { city: getZoneCity(eventDetail.event.venueTz) })}
       title={t('timetable.review.title')}
     >
       <Button

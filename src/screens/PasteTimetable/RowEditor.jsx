@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useEditorForm } from '../../components/form/useEditorForm';
+import { Notice } from '../../components/Notice';
 import { ModalSheet } from '../../components/Sheet';
 import { createItemOnDate } from '../../domain/forms/itemDefaults.js';
 import { createItemFormSchema, getItemFields, getItemValues } from '../../domain/forms/itemForm.js';
@@ -31,23 +33,35 @@ export function RowEditor({ eventDetail, rows, row, line, onDone, onClose }) {
     schema: createItemFormSchema('session', timeZone),
     defaultValues: getItemValues('session', session, timeZone),
   });
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isDirty } = useFormState({ control: form.control });
+  const [isDiscardAsked, setIsDiscardAsked] = useState(false);
+
+  // The question is in the footer, because iOS cannot present a second modal beside this one.
+  const footer = isDiscardAsked ? (
+    <>
+      <Notice role="alert" tone="warning" title={t('common.discard.title')} />
+      <Button variant="danger" label={t('common.discard.confirm')} onPress={onClose} />
+      <Button
+        variant="secondary"
+        label={t('common.discard.cancel')}
+        onPress={() => setIsDiscardAsked(false)}
+      />
+    </>
+  ) : (
+    <Button
+      label={t(row ? 'timetable.review.applyCorrection' : 'timetable.review.addToPreview')}
+      isDisabled={Object.keys(errors).length > 0}
+      onPress={form.handleSubmit(values => onDone(getItemFields('session', values, timeZone)))}
+    />
+  );
 
   return (
     <FormProvider {...form}>
       <ModalSheet
         eyebrow={line?.text.trim() ?? t('timetable.review.title')}
         title={t(row ? 'timetable.review.correctTitle' : 'timetable.review.addTitle')}
-        onClose={onClose}
-        footer={
-          <Button
-            label={t(row ? 'timetable.review.applyCorrection' : 'timetable.review.addToPreview')}
-            isDisabled={Object.keys(errors).length > 0}
-            onPress={form.handleSubmit(values =>
-              onDone(getItemFields('session', values, timeZone)),
-            )}
-          />
-        }
+        footer={footer}
+        onClose={isDirty ? () => setIsDiscardAsked(true) : onClose}
       >
         <ItemFields entity="session" eventDetail={eventDetail} timeZone={timeZone} isNew={!row} />
       </ModalSheet>

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, renderPersonalEvent } from '../../../dev/testing/personalEvent';
 
 async function renderShiftSheet() {
   const app = await renderPersonalEvent([['session']]);
   await app.openWeekend();
-  await pressButton(/On track/);
+  fireEvent.press(await screen.findByText(/^On track/));
   await pressButton('Running late?');
   await screen.findByText('Move 1 item');
   return app;

@@ -73,11 +73,6 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
   const footer = (
     <>
       {move.error && <Notice role="alert" tone="danger" message={getErrorMessage(move.error)} />}
-      {isSeenByCrew && (
-        <Text variant="caption" color="textMuted" style={styles.hint}>
-          {t('timetable.shift.crewHint')}
-        </Text>
-      )}
       <Button
         label={t('timetable.shift.move', { count: movedItems.length })}
         isDisabled={movedItems.length === 0 || minuteCount === 0}
@@ -104,6 +99,11 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
           {laterItems.filter(item => item.startDate === date).map(renderRow)}
         </ListGroup>
       ))}
+      {isSeenByCrew && (
+        <Text variant="caption" color="textMuted" style={styles.hint}>
+          {t('timetable.shift.crewHint')}
+        </Text>
+      )}
       {shownDayCount < laterDates.length && (
         <Button
           variant="link"
