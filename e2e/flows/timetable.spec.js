@@ -89,6 +89,7 @@ test('a revision pasted offline updates the same sessions', async ({
   const phone = await openPhone(manager, { now: DEMO_NOW });
   const { page } = phone;
   await openEventOverview(page, EVENT_NAME);
+  await phone.waitUntilFirstSynced();
   await phone.goOffline();
 
   await getButton(page, 'Paste a timetable').click();

@@ -13,6 +13,9 @@ import { buildTimeline, formatTabTime, listDayItems, listDayOffsets } from './ti
  * @property {string} empty
  */
 
+/** Starts the line of details under an item. */
+export const DETAIL_INDENT = '    ';
+
 function formatTimes({ startDate, startsAt, endsAt }, timeZone, tabDate, labels) {
   const times = [startsAt, endsAt]
     .filter(Boolean)
@@ -32,7 +35,8 @@ function formatItem(item, { event, memberships }, date, labels) {
     item.needsAssignee ? labels.unassigned : names.join(', '),
     item.note.replace(/\s*\n\s*/g, ' '),
   ];
-  return [heading, ...details].filter(Boolean).join(' · ');
+  const detailText = details.filter(Boolean).join(' · ');
+  return detailText ? `${heading}\n${DETAIL_INDENT}${detailText}` : heading;
 }
 
 /**

@@ -34,7 +34,8 @@ describe('formatDaySheet', () => {
       '6 Hours of Spa · Sat 8 May',
       'Spa-Francorchamps · Track time UTC+2',
       '',
-      '12:30 lunch · Hospitality · Pasta Salad',
+      '12:30 lunch',
+      '    Hospitality · Pasta Salad',
       '14:00–14:30 Qualifying',
       'TBC Parade',
     ]);
@@ -53,12 +54,12 @@ describe('formatDaySheet', () => {
       ],
       scheduleItems: [buildScheduleItem('Debrief', '08 16:00', { assigneeIds: ['ana', 'ben'] })],
     });
-    expect(lines[3]).toBe('16:00 Debrief · Ana Silva');
+    expect(lines[4]).toBe('    Ana Silva');
   });
 
   it('says when an item has lost its assignees', () => {
     const scheduleItems = [buildScheduleItem('Debrief', '08 16:00', { needsAssignee: true })];
-    expect(listSheetLines({ scheduleItems })[3]).toBe('16:00 Debrief · Nobody assigned');
+    expect(listSheetLines({ scheduleItems })[4]).toBe('    Nobody assigned');
   });
 
   it('holds no travel or hotel details', () => {

@@ -9,6 +9,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { SegmentedTabs } from '../../components/SegmentedTabs';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../domain/dateFormat.js';
+import { DETAIL_INDENT } from '../../domain/daySheet.js';
 import { selectMemberView } from '../../domain/memberView.js';
 import { buildTimeline, listDayTabs } from '../../domain/timeline.js';
 import { useServices } from '../../hooks/useServices';
@@ -95,21 +96,28 @@ function DaySheetPreview({ detail, date, text, onChangeDate }) {
           />
         ))}
       </ChipRow>
-      <Card style={styles.preview}>
+      <Card>
         <Text variant="rowTitle">{title}</Text>
         <Text variant="caption" color="textMuted">
           {subtitle}
         </Text>
-        {itemLines.map((line, lineIndex) => (
-          <Text key={lineIndex} variant="caption">
-            {line}
-          </Text>
-        ))}
+        {itemLines.map((line, lineIndex) =>
+          line.startsWith(DETAIL_INDENT) ? (
+            <Text key={lineIndex} variant="caption" color="textMuted" style={styles.detailLine}>
+              {line.trim()}
+            </Text>
+          ) : (
+            <Text key={lineIndex} variant="captionStrong" style={styles.itemLine}>
+              {line}
+            </Text>
+          ),
+        )}
       </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: spacing.sm },
+  itemLine: { marginTop: spacing.sm },
+  detailLine: { marginLeft: spacing.lg },
 });

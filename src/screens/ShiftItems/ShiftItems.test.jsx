@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pressButton, renderPersonalEvent } from '../../../dev/testing/personalEvent';
 
 async function renderShiftSheet() {
@@ -21,7 +21,9 @@ it('undoes a move that was made offline', async () => {
   const { setConnected } = await renderShiftSheet();
   await setConnected(false);
   await pressButton('Move 1 item');
-  await screen.findByText('10:15');
+  await screen.findByText('1 item moved 15 min later');
   await pressButton('Undo');
-  expect(await screen.findByText('10:00')).toBeOnTheScreen();
+  await screen.findByText('Times are back as they were');
+  await waitFor(() => expect(screen.queryAllByText('10:15')).toHaveLength(0));
+  expect(screen.getByText('11:00')).toBeOnTheScreen();
 });
