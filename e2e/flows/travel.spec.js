@@ -15,6 +15,23 @@ async function listOwnLegs(account) {
   return travelLegs.sort((first, second) => first.departAt.localeCompare(second.departAt));
 }
 
+async function editJourney(page) {
+  await page.getByRole('button', { name: 'Hamburg to Brussels' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Jo Okafor' }).click();
+  await pressSheetButton(page, 'Edit for all 2 on this trip');
+}
+
+test('leads from a new travel block to its first leg', async ({ createAccount, openPhone }) => {
+  const { page } = await openPhone(await createAccount(), { now: DEMO_NOW });
+  await openPlanner(page);
+  await page.getByRole('button', { name: 'Block days' }).click();
+  await page.getByRole('radio', { name: 'Travel' }).click();
+  await pressSheetButton(page, 'Save and add travel');
+
+  await expect(getPickerField(page, 'Event or block')).toHaveText('Travel, 8 May');
+  await expect(getPickerField(page, 'Departure date')).toHaveText('Sat 8 May');
+});
+
 test('adds a flight and its return to an event while offline', async ({
   createAccount,
   openPhone,
@@ -121,8 +138,7 @@ test('books a flight for two members, who each see only their own, read-only', a
   await expect.poll(() => listBookedLegs(member)).toMatchObject([{ membershipId: membership.id }]);
 
   await page.getByRole('button', { name: /^Travel/ }).click();
-  await page.getByRole('button', { name: 'Jo Okafor' }).click();
-  await pressSheetButton(page, 'Edit for all 2 on this trip');
+  await editJourney(page);
   await pickValue(managerPhone, 'Arrival time', '08:45');
   await pressSheetButton(page, 'Save for 2 travellers');
   await expect
@@ -136,4 +152,9 @@ test('books a flight for two members, who each see only their own, read-only', a
   await memberPage.getByRole('button', { name: /^Hamburg to Brussels.*Team booking/ }).click();
   await expect(memberPage.getByText('Booked by your team.')).toBeVisible();
   await expect(memberPage.getByRole('button', { name: 'Edit' })).toHaveCount(0);
+
+  await editJourney(page);
+  await pressSheetButton(page, 'Delete for 2 travellers');
+  await pressSheetButton(page, 'Delete');
+  await expect.poll(() => listBookedLegs(manager)).toEqual([]);
 });

@@ -1,13 +1,17 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 import { Icon } from './Icon';
 import { TeamDot } from './TeamDot';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const MAX_CHIP_WIDTH = 240;
+
 /** With `isSelected` a filter or choice that shows its state; without it, a shortcut. */
 export function Chip({ label, icon, teamColour, isSelected, ...touchableProps }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.min(MAX_CHIP_WIDTH * fontScale, width - 2 * spacing.edge);
   const contentColor = isSelected ? 'textInverse' : 'text';
   return (
     <Touchable
@@ -16,7 +20,7 @@ export function Chip({ label, icon, teamColour, isSelected, ...touchableProps })
       style={styles.touchTarget}
       {...touchableProps}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, { maxWidth }, isSelected && styles.selected]}>
         {teamColour && <TeamDot colour={teamColour} />}
         {icon && <Icon source={icon} color={contentColor} size={16} />}
         <Text variant="captionStrong" color={contentColor} numberOfLines={1} style={styles.label}>
@@ -52,7 +56,6 @@ const useStyles = createStyleHook(colors => ({
   },
   chip: {
     minHeight: 36,
-    maxWidth: 240,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
