@@ -79,6 +79,16 @@ export function isItemRunning(item, now) {
 }
 
 /**
+ * The last instant up to `now` at which an item started or ended, or '' before the first. Each item
+ * has the same state at that instant as at `now`.
+ */
+export function getLastItemBoundary(items, now) {
+  return items
+    .flatMap(item => [item.startsAt, item.endsAt])
+    .reduce((last, instant) => (instant && instant <= now && instant > last ? instant : last), '');
+}
+
+/**
  * Where the member has to be. `primary` is their own running item, or else the next item that
  * concerns them; `secondary` keeps a nearer or an assigned item from being hidden by it.
  *

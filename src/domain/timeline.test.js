@@ -3,6 +3,7 @@ import {
   findNextItems,
   formatTabTime,
   getDefaultDayTab,
+  getLastItemBoundary,
   isItemRunning,
   listDayItems,
   listDayOffsets,
@@ -164,5 +165,21 @@ describe('what is next', () => {
 
   it('has nothing after the last item', () => {
     expect(findNextItems(items, '2027-05-09T14:00:00.000Z').primary).toBeUndefined();
+  });
+});
+
+describe('getLastItemBoundary', () => {
+  const items = buildItems({
+    sessions: [buildRow('race', '08T08:00', '08T14:00')],
+    meals: [buildRow('lunch', '08T10:30', null)],
+  });
+
+  it.each([
+    ['2027-05-08T07:59:00.000Z', ''],
+    ['2027-05-08T08:00:00.000Z', '2027-05-08T08:00:00.000Z'],
+    ['2027-05-08T13:59:00.000Z', '2027-05-08T10:30:00.000Z'],
+    ['2027-05-08T18:00:00.000Z', '2027-05-08T14:00:00.000Z'],
+  ])('at %s is "%s"', (now, expected) => {
+    expect(getLastItemBoundary(items, now)).toBe(expected);
   });
 });

@@ -1,5 +1,5 @@
-import { useContext, useMemo, useSyncExternalStore } from 'react';
-import { ClientContext } from './ClientContext';
+import { useMemo } from 'react';
+import { useNow } from './useNow';
 
 const QUARTER_HOUR_MS = 15 * 60 * 1000;
 
@@ -8,11 +8,8 @@ const QUARTER_HOUR_MS = 15 * 60 * 1000;
  * which midnight falls in every zone, so the minute tick does not re-render them.
  */
 export function useDateClock() {
-  const { subscribe, getState } = useContext(ClientContext).timeStore;
-  const deviceTimeZone = useSyncExternalStore(subscribe, () => getState().deviceTimeZone);
-  const quarterHourIndex = useSyncExternalStore(subscribe, () =>
-    Math.floor(Date.parse(getState().now) / QUARTER_HOUR_MS),
-  );
+  const deviceTimeZone = useNow(clock => clock.deviceTimeZone);
+  const quarterHourIndex = useNow(clock => Math.floor(Date.parse(clock.now) / QUARTER_HOUR_MS));
   return useMemo(
     () => ({ now: new Date(quarterHourIndex * QUARTER_HOUR_MS).toISOString(), deviceTimeZone }),
     [quarterHourIndex, deviceTimeZone],

@@ -2,11 +2,10 @@ import { useContext, useSyncExternalStore } from 'react';
 import { ClientContext } from './ClientContext';
 
 /**
- * Re-renders each minute and on foreground, so call it only in components that show a time.
- *
- * @returns {{ now: string, deviceTimeZone: string }}
+ * `{ now, deviceTimeZone }`. It re-renders each minute and on foreground, so a component that shows
+ * no time passes `select`, which must return a primitive.
  */
-export function useNow() {
+export function useNow(select = clock => clock) {
   const { timeStore } = useContext(ClientContext);
-  return useSyncExternalStore(timeStore.subscribe, timeStore.getState);
+  return useSyncExternalStore(timeStore.subscribe, () => select(timeStore.getState()));
 }

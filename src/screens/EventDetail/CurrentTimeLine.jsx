@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { formatTabTime } from '../../domain/timeline.js';
+import { useNow } from '../../hooks/useNow';
 import { createStyleHook, radii, spacing } from '../../theme';
 
-export function CurrentTimeLine({ now, timeZone, tabDate }) {
+export function CurrentTimeLine({ timeZone, tabDate }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { now } = useNow();
   const time = formatTabTime(now, { timeZone, tabDate });
   return (
     <View

@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getLocalDate } from '../../domain/time.js';
-import { isItemRunning } from '../../domain/timeline.js';
+import { getLastItemBoundary, isItemRunning } from '../../domain/timeline.js';
+import { useDateClock } from '../../hooks/useDateClock';
 import { useDisplayZone } from '../../hooks/useDisplayZone';
 import { useNow } from '../../hooks/useNow';
 import { spacing } from '../../theme';
@@ -19,7 +20,9 @@ function insertCurrentTimeRow(items, now) {
 
 /** The items of the venue date `date`, with the current-time line when that is today. */
 export function Timeline({ event, date, items, ...listProps }) {
-  const { now } = useNow();
+  const { now } = useDateClock();
+  // The rows change only when an item starts or ends, and not with each minute.
+  const lastBoundary = useNow(clock => getLastItemBoundary(items, clock.now));
   const { bottom } = useSafeAreaInsets();
   const { timeZone } = useDisplayZone(event.venueTz);
   const isHappening = event.status !== 'cancelled';
@@ -28,19 +31,19 @@ export function Timeline({ event, date, items, ...listProps }) {
 
   const renderRow = ({ item }) =>
     item === CURRENT_TIME_ROW ? (
-      <CurrentTimeLine now={now} timeZone={timeZone} tabDate={date} />
+      <CurrentTimeLine timeZone={timeZone} tabDate={date} />
     ) : (
       <TimelineRow
         item={item}
         timeZone={timeZone}
         tabDate={date}
-        isRunning={isHappening && isItemRunning(item, now)}
+        isRunning={isHappening && isItemRunning(item, lastBoundary)}
       />
     );
 
   return (
     <FlashList
-      data={hasCurrentTime ? insertCurrentTimeRow(items, now) : items}
+      data={hasCurrentTime ? insertCurrentTimeRow(items, lastBoundary) : items}
       renderItem={renderRow}
       keyExtractor={item => item.id}
       getItemType={item => (item === CURRENT_TIME_ROW ? 'currentTime' : 'item')}
