@@ -14,6 +14,7 @@ const EVENT_NAME = '6 Hours of Spa';
 
 async function openOverview(openPhone, account, options) {
   const phone = await openPhone(account, { now: NOW, ...options });
+  await phone.waitUntilFirstSynced();
   await openOverviewFromSeason(phone.page, EVENT_NAME);
   return phone;
 }

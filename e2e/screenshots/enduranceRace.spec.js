@@ -40,6 +40,7 @@ test('a 24-hour race with 25 crew, 60 timetable rows, 13 rooms and 3 vehicles', 
 }) => {
   const phone = await openPhone(await createLargeTeam(createAccount));
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openWorkspace(page, TEAM_NAME);
   await phone.goOffline();
   await pressButton(page, 'New event');
@@ -135,4 +136,9 @@ test('a 24-hour race with 25 crew, 60 timetable rows, 13 rooms and 3 vehicles', 
   await phone.capture('endurance-overview');
   await pressButton(page, /^Hotels/);
   await phone.capture('endurance-rooms');
+  await pressButton(page, /Room 101/);
+  await page.getByRole('checkbox', { name: 'Ada Haas' }).click();
+  await saveSheet(page, 'Edit room');
+  await expect(page.getByRole('button', { name: '1 without a room Ada Haas' })).toBeVisible();
+  await phone.capture('endurance-rooms-roomless', { isDense: true });
 });

@@ -16,6 +16,7 @@ const LONG_TEXT =
 
 async function openOverview(openPhone, account, eventName) {
   const phone = await openPhone(account, { now: DEMO_NOW });
+  await phone.waitUntilFirstSynced();
   await openOverviewFromSeason(phone.page, eventName);
   return phone;
 }
@@ -99,6 +100,7 @@ test('a draft, filled in offline', async ({ demo, openPhone }) => {
 test('a new personal event', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.freelancer, { now: DEMO_NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await pressButton(page, 'Add personal event');
   await phone.goOffline();
   await phone.capture('event-editor-new', DENSE);

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import BedDouble from 'lucide-react-native/icons/bed-double';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
 import { formatMemberNames } from '../components/crew/formatMemberNames';
 import { EditableEvent } from '../components/EditableEvent';
 import { EmptyState } from '../components/EmptyState';
@@ -10,7 +12,8 @@ import { Notice } from '../components/Notice';
 import { BackHeader } from '../components/ScreenHeader';
 import { groupRoomsByHotel, listCrewWithoutRoom } from '../domain/rooms.js';
 import { spacing } from '../theme';
-import { HotelGroup } from './EventHotels/HotelGroup';
+import { HotelHeading } from './EventHotels/HotelHeading';
+import { RoomCard } from './EventHotels/RoomCard';
 
 const MAX_ROOMLESS_NAME_COUNT = 12;
 
@@ -31,6 +34,26 @@ function EventHotels({ eventDetail }) {
   const roomlessIds = listCrewWithoutRoom(eventDetail).map(({ id }) => id);
 
   const openEditor = params => navigation.navigate('HotelEditor', { eventId: event.id, ...params });
+
+  const renderRoom = ({ item: { room, rooms } }) => (
+    <>
+      {room === rooms[0] && <HotelHeading rooms={rooms} />}
+      <RoomCard
+        room={room}
+        eventDetail={eventDetail}
+        onPress={() => openEditor({ hotelId: room.id })}
+      />
+      {team && room === rooms.at(-1) && (
+        <Button
+          variant="link"
+          icon={Plus}
+          label={t('event.hotel.addRoom')}
+          onPress={() => openEditor({ templateId: room.id })}
+          style={styles.addRoom}
+        />
+      )}
+    </>
+  );
 
   const roomlessNotice = roomlessIds.length > 0 && (
     <View style={styles.notice}>
@@ -57,15 +80,14 @@ function EventHotels({ eventDetail }) {
       addLabel={t('event.hotel.add')}
       onAdd={() => openEditor()}
       ListHeaderComponent={roomlessNotice || null}
-      data={groups}
-      keyExtractor={([firstRoom]) => firstRoom.id}
-      renderItem={({ item: rooms }) => (
-        <HotelGroup rooms={rooms} eventDetail={eventDetail} onOpenEditor={openEditor} />
-      )}
+      data={groups.flatMap(rooms => rooms.map(room => ({ room, rooms })))}
+      keyExtractor={({ room }) => room.id}
+      renderItem={renderRoom}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  addRoom: { alignSelf: 'flex-start', marginTop: spacing.xs },
   notice: { marginBottom: spacing.sm },
 });
