@@ -29,6 +29,18 @@ GRANT SELECT, INSERT, DELETE,
     updated_at, updated_device_id)
   ON vehicles TO gridcall_user;
 
+-- A vehicle can also go to drafts and to events of other crew. This view lists
+-- only the events that the caller's row policies show.
+CREATE VIEW visible_vehicles WITH (security_invoker) AS
+  SELECT id, team_id, kind, label, plate_or_number, driver_membership_id, updated_at,
+    ARRAY(
+      SELECT event_id FROM unnest(event_ids) WITH ORDINALITY AS listed (event_id, position)
+      WHERE event_id = ANY (ARRAY(SELECT id FROM events)) ORDER BY position
+    ) AS event_ids
+  FROM vehicles;
+
+GRANT SELECT ON visible_vehicles TO gridcall_user;
+
 -- Drops a driver who has left and events that are deleted, which an offline
 -- edit can still name. Raises for an id of another team.
 CREATE FUNCTION filter_vehicle_references() RETURNS trigger

@@ -7,7 +7,7 @@ CREATE TABLE travel_legs (
   owner_user_id uuid REFERENCES users ON DELETE CASCADE,
   team_id uuid,
   membership_id uuid,
-  event_id uuid REFERENCES events ON DELETE CASCADE,
+  event_id uuid CONSTRAINT existing_event REFERENCES events ON DELETE CASCADE,
   block_id uuid,
   mode text NOT NULL CHECK (mode IN ('flight', 'train', 'car', 'ferry')),
   from_text short_text NOT NULL CHECK (btrim(from_text) <> ''),
@@ -88,10 +88,8 @@ BEGIN
       RAISE foreign_key_violation USING MESSAGE = 'event_id is not an event of the owner';
     END IF;
   END IF;
-  IF EXISTS (
-    SELECT FROM personal_blocks
-    WHERE id = NEW.block_id AND user_id = NEW.owner_user_id AND deleted_at IS NOT NULL
-  ) THEN
+  -- The foreign key refuses the block of another user.
+  IF NOT EXISTS (SELECT FROM personal_blocks WHERE id = NEW.block_id AND deleted_at IS NULL) THEN
     NEW.block_id := NULL;
   END IF;
   RETURN NEW;

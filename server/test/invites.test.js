@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { buildCreate } from './support/builders.js';
 import { useSyncServer } from './support/syncServer.js';
+import { waitUntil } from './support/waitUntil.js';
 
 const server = useSyncServer();
 
@@ -63,6 +64,56 @@ describe('a new invite', () => {
     );
 
     expect(result).toMatchObject({ status: 'rejected', code: 'RATE_LIMITED' });
+  });
+
+  it('counts once against the daily limit when its change is replayed', async () => {
+    const { teamId, manager } = await createInvite();
+    await server.pool.query(`UPDATE rate_limits SET points = 998 WHERE key LIKE 'invite:%'`);
+    const replayedChange = buildCreate('membership', { teamId, inviteEmail: 'first@example.com' });
+    await manager.push([replayedChange, replayedChange]);
+
+    const result = await manager.pushOne(
+      buildCreate('membership', { teamId, inviteEmail: 'second@example.com' }),
+    );
+
+    expect(result.status).toBe('applied');
+  });
+});
+
+describe('a mail that an SMTP outage delays', () => {
+  async function createDelayedInvite() {
+    const team = await server.createTeam();
+    const inviteEmail = `${randomUUID()}@example.com`;
+    server.mailSink.refusalCode = 451;
+    const id = await team.manager.create('membership', { teamId: team.teamId, inviteEmail });
+    await waitUntil(() => expect(server.mailSink.refusedAddresses).toContain(inviteEmail));
+    return { ...team, id, inviteEmail };
+  }
+
+  /** Ends the outage, and returns the mails that `address` has when none is queued for it. */
+  async function listMailsAfterOutage(address) {
+    server.mailSink.refusalCode = undefined;
+    await waitUntil(async () => {
+      const sql = 'SELECT FROM queued_mails WHERE recipient = $1';
+      expect((await server.pool.query(sql, [address])).rowCount).toBe(0);
+    });
+    return server.mailSink.mails.filter(mail => mail.to === address);
+  }
+
+  it('is not sent after the invite is withdrawn', async () => {
+    const { manager, id, inviteEmail } = await createDelayedInvite();
+
+    await manager.update('membership', id, { status: 'removed' });
+
+    expect(await listMailsAfterOutage(inviteEmail)).toEqual([]);
+  });
+
+  it('is not sent after the team is deleted', async () => {
+    const { manager, teamId, inviteEmail } = await createDelayedInvite();
+
+    await server.request('delete', `/teams/${teamId}`, { account: manager }).expect(204);
+
+    expect(await listMailsAfterOutage(inviteEmail)).toEqual([]);
   });
 });
 

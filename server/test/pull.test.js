@@ -3,7 +3,7 @@ import { withUserTransaction } from '../src/database/transactions.js';
 import { buildCreate } from './support/builders.js';
 import { useSyncServer } from './support/syncServer.js';
 
-// West of this zone's midnight lies the previous UTC date, which exposes a DATE parsed as a Date.
+// Midnight in this zone is on the previous UTC date, which exposes a DATE parsed as a Date.
 process.env.TZ = 'Europe/Berlin';
 
 const server = useSyncServer();
@@ -80,6 +80,26 @@ describe('rows', () => {
     });
   });
 
+  it('gives crew only the visible events of a vehicle', async () => {
+    const { teamId, manager, crew, eventId } = await server.createTeamWithEvent();
+    const draftId = await manager.create('event', { teamId, status: 'draft' });
+    await manager.create('vehicle', { teamId, eventIds: [draftId, eventId] });
+
+    const { vehicles } = await crew.pullRows(`team:${teamId}`);
+
+    expect(vehicles).toMatchObject([{ eventIds: [eventId] }]);
+  });
+
+  it("gives a manager all of a vehicle's events, in the order sent", async () => {
+    const { teamId, manager, eventId } = await server.createTeamWithEvent();
+    const draftId = await manager.create('event', { teamId, status: 'draft' });
+    await manager.create('vehicle', { teamId, eventIds: [draftId, eventId] });
+
+    const { vehicles } = await manager.pullRows(`team:${teamId}`);
+
+    expect(vehicles).toMatchObject([{ eventIds: [draftId, eventId] }]);
+  });
+
   it('gives a manager invited and declined members, but not removed ones', async () => {
     const team = await server.createTeam();
     await server.addMember(team, { answer: null });
@@ -140,6 +160,14 @@ describe('requests', () => {
     const page = await user.pull({ manifestHash, since: pulledAt });
 
     expect(page.manifest[`event:${eventId}`]).not.toBe(manifest[`event:${eventId}`]);
+  });
+
+  it('accepts a since with more fraction digits than PostgreSQL parses', async () => {
+    const user = await server.createUser();
+
+    const page = await user.pull({ since: `2020-01-01T00:00:00.${'1'.repeat(200)}Z` });
+
+    expect(listKeys(page)).toEqual(['user']);
   });
 
   it('sends requested scopes although manifestHash matches', async () => {

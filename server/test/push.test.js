@@ -63,6 +63,14 @@ describe('validation', () => {
     expect(await user.pushOne(change)).toMatchObject(INVALID);
   });
 
+  it('rejects a session whose start and end are in the same millisecond', async () => {
+    const times = { startsAt: '2027-06-24T09:00:00.0001Z', endsAt: '2027-06-24T09:00:00.0009Z' };
+
+    const result = await user.pushOne(buildCreate('session', { eventId, ...times }));
+
+    expect(result).toMatchObject(INVALID);
+  });
+
   it('stores text with SQL and JSON syntax unchanged', async () => {
     const note = `'); DROP TABLE meals; -- "\\u0000" $1 {a,b}`;
     const id = await user.create('meal', { eventId, location: note });

@@ -139,6 +139,14 @@ describe('deleting an event', () => {
 
     expect(await pullVehicles()).toMatchObject([{ eventIds: [] }]);
   });
+
+  it('rejects a booked leg that was queued before the deletion with NOT_FOUND', async () => {
+    await manager.delete('event', eventId);
+
+    const change = buildCreate('travelLeg', { eventId, teamId, membershipId: crew.membershipId });
+
+    expect((await manager.pushOne(change)).code).toBe('NOT_FOUND');
+  });
 });
 
 describe('a self-entered leg', () => {
@@ -180,6 +188,16 @@ describe('a self-entered leg', () => {
     await crew.create('travelLeg', { eventId, blockId });
 
     expect(await pullOwnLegs()).toMatchObject([{ eventId: null, blockId: null }]);
+  });
+
+  it('is stored when it arrives after the clean-up of its deleted block', async () => {
+    const blockId = await crew.create('personalBlock');
+    await crew.delete('personalBlock', blockId);
+    await server.pool.query('DELETE FROM personal_blocks WHERE id = $1', [blockId]);
+
+    await crew.create('travelLeg', { blockId });
+
+    expect(await pullOwnLegs()).toMatchObject([{ blockId: null }]);
   });
 
   it("is stored when it arrives after the owner's removal from the team", async () => {

@@ -70,6 +70,15 @@ it("changes the team version when an event's vehicle becomes hidden", async () =
   expect(await listChangedScopeKinds(crew, unpublish)).toEqual(['event', 'team']);
 });
 
+it("changes the team version when an event of the driver's vehicle becomes hidden", async () => {
+  const driverMembershipId = crew.membershipId;
+  await manager.create('vehicle', { teamId, driverMembershipId, eventIds: [eventId] });
+
+  const unpublish = () => manager.update('event', eventId, { status: 'draft' });
+
+  expect(await listChangedScopeKinds(crew, unpublish)).toEqual(['event', 'team']);
+});
+
 it('changes the user version when an invite arrives, changes and is withdrawn', async () => {
   const user = await server.createUser();
   let id;

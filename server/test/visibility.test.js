@@ -147,6 +147,7 @@ describe('who sees what', () => {
     ['vehicle at a published event', ['manager', 'assigned'], 'vehicles'],
     ['vehicle at a draft', ['manager'], 'vehicles'],
     ['vehicle with a driver', ['manager', 'otherCrew'], 'vehicles'],
+    ['vehicle at a draft', ['manager'], 'visible_vehicles'],
     ['team', ['manager', 'assigned', 'otherCrew'], 'teams'],
     ['name of an active member', ['manager', 'assigned', 'otherCrew'], 'team_members'],
     ['invitee as a member', ['manager'], 'team_members'],
@@ -224,12 +225,12 @@ describe('schema', () => {
     expect(tables).toEqual([]);
   });
 
-  it('has security_barrier on every view that users can read', async () => {
+  it('has security_barrier or security_invoker on every view that users can read', async () => {
     const views = await listNames(
       `SELECT relname AS name FROM pg_class
        WHERE relnamespace = 'public'::regnamespace AND relkind = 'v'
          AND has_table_privilege('gridcall_user', oid, 'SELECT')
-         AND reloptions IS DISTINCT FROM '{security_barrier=true}'`,
+         AND (reloptions && '{security_barrier=true,security_invoker=true}') IS NOT TRUE`,
     );
 
     expect(views).toEqual([]);

@@ -56,21 +56,23 @@ export function createMailQueue({ config, pool, jobQueue, logger }) {
     const results = await Promise.all(jobs.map(job => deliverMail(job.data.mailId)));
     if (jobs.length === BATCH_SIZE) notifyWorker();
     // pg-boss stores the thrown error, so it must not be the SMTP error, which quotes the address.
-    if (results.includes(false))
+    if (results.includes(false)) {
       throw new Error('At least one mail of the batch was not delivered');
+    }
   }
 
   return {
     /**
      * Queues a mail in the open transaction of `client`; it is sent only if that commits.
      *
-     * @param {{ to: string, template: string, parameters?: object }} mail See templates.js.
+     * @param {{ to: string, template: string, parameters?: object, membershipId?: string }} mail
+     *   See templates.js. The mail of an invite is deleted when `membershipId` is withdrawn.
      */
-    async enqueue(client, { to, template, parameters = {} }) {
+    async enqueue(client, mail) {
       await withOwnerRole(client, async () => {
-        const mailId = await insertQueuedMail(client, { to, template, parameters });
+        const mailId = await insertQueuedMail(client, mail);
         // A user is waiting for every other kind of mail, so a large crew's invites go last.
-        const priority = template === 'invite' ? 0 : 1;
+        const priority = mail.template === 'invite' ? 0 : 1;
         const options = { ...RETRY_OPTIONS, priority, db: createJobDatabase(client) };
         await jobQueue.send(QUEUE_NAMES.sendMail, { mailId }, options);
       });

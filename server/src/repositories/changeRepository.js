@@ -1,30 +1,32 @@
 import { queryPrepared } from '../database/queryPrepared.js';
 import { ENTITIES } from '../entities.js';
 
-/** Returns a query for the ids of the teams that `change` writes to, with its parameter $2. */
-function buildTeamQuery({ entity, entityId, operation, fields }) {
+const buildSingleTeamQuery = teamId => ['SELECT $2::uuid', teamId];
+
+/** Returns a query for the ids of the teams that `write` changes, with its parameter $2. */
+function buildTeamQuery(write) {
+  if (!write || write.entity === 'personalBlock') return buildSingleTeamQuery(null);
+  const { entity, entityId, operation, fields } = write;
+  const { table, schemas } = ENTITIES[entity];
   // A new display name changes the scope of each of the user's teams.
   if (entity === 'user') {
     return ["SELECT team_id FROM memberships WHERE user_id = $2 AND status = 'active'", entityId];
   }
-  if (entity === 'team') return ['SELECT $2::uuid', entityId];
-  if (entity === 'personalBlock') return ['SELECT $2::uuid', null];
-  if (operation !== 'create') {
-    return [`SELECT team_id FROM ${ENTITIES[entity].table} WHERE id = $2`, entityId];
-  }
-  if ('teamId' in ENTITIES[entity].schemas.fields.shape) return ['SELECT $2::uuid', fields.teamId];
+  if (entity === 'team') return buildSingleTeamQuery(entityId);
+  if (operation !== 'create') return [`SELECT team_id FROM ${table} WHERE id = $2`, entityId];
+  if ('teamId' in schemas.fields.shape) return buildSingleTeamQuery(fields.teamId);
   return ['SELECT team_id FROM events WHERE id = $2', fields.eventId];
 }
 
 /**
  * Takes the user's lock and returns the outcome that `changeId` already has. For a new `changeId`
- * it records the outcome "applied", locks the teams that `change` writes to, and returns null.
+ * it records the outcome "applied", locks the teams that `write` changes, and returns null.
  * The transaction's commit then does not wait for the disk; `flushChanges` does.
  *
- * @param {object} [change] Absent for a change that failed validation.
+ * @param {import('./entityRepository.js').Write} [write] Absent for a change that failed validation.
  */
-export async function claimChange(client, changeId, change) {
-  const [teamQuery, teamParameter] = change ? buildTeamQuery(change) : ['SELECT $2::uuid', null];
+export async function claimChange(client, changeId, write) {
+  const [teamQuery, teamParameter] = buildTeamQuery(write);
   const { rows } = await queryPrepared(
     client,
     `SELECT claim_change($1, ARRAY(${teamQuery})) AS outcome,

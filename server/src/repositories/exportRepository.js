@@ -29,7 +29,8 @@ const VISIBLE_SECTIONS = {
     FROM event_assignments JOIN events ON events.id = event_id
     WHERE membership_id = ANY (${MEMBERSHIP_IDS}) ORDER BY start_date`,
   vehicles: `
-    SELECT * FROM vehicles WHERE driver_membership_id = ANY (${MEMBERSHIP_IDS}) ORDER BY label`,
+    SELECT * FROM visible_vehicles WHERE driver_membership_id = ANY (${MEMBERSHIP_IDS})
+    ORDER BY label`,
   syncRecords: `SELECT id, outcome FROM change_records WHERE user_id = ${USER_ID}`,
 };
 

@@ -23,10 +23,10 @@ const MANIFEST_SQL = `
     UNION ALL
     SELECT 'team:' || id, scope_version,
       concat(extract(epoch FROM scope_version), fingerprint,
-        -- The visible events decide which vehicles crew see.
-        CASE role WHEN 'crew' THEN
-          ARRAY(SELECT vehicles.id FROM vehicles WHERE vehicles.team_id = teams.id ORDER BY 1)
-        END),
+        -- The visible events decide which vehicles crew see, and which of their events.
+        CASE role WHEN 'crew' THEN ARRAY(
+          SELECT concat(id, event_ids) FROM visible_vehicles WHERE team_id = teams.id ORDER BY id
+        ) END),
       NULL, NULL, false
     FROM own_memberships JOIN teams ON teams.id = team_id
     UNION ALL

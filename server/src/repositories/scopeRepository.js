@@ -38,7 +38,10 @@ const SCOPE_JSON_QUERIES = {
        LEFT JOIN (SELECT id, invite_email FROM memberships WHERE team_id = $1) AS addresses USING (id)
        WHERE team_id = $1 ORDER BY id`,
     ),
-    vehicles: selectEntityRows('vehicle', 'team_id = $1'),
+    vehicles: selectRows(
+      ENTITIES.vehicle.schemas.row,
+      'visible_vehicles WHERE team_id = $1 ORDER BY id',
+    ),
   }),
   availability: selectScopeJson({
     busyRanges: selectRows(

@@ -39,13 +39,17 @@ export async function updateInviteStatus(client, membershipId, status) {
   return rows[0].isAnswered;
 }
 
-/** Returns undefined unless the invite is pending and the user manages its team. */
-export async function findManagedInvite(client, membershipId) {
+/**
+ * Returns undefined unless the user manages the membership's team. The lock orders the invite's
+ * mail against a concurrent withdrawal.
+ */
+export async function lockManagedMembership(client, membershipId) {
   const { rows } = await client.query(
-    `SELECT invite_email AS "inviteEmail", job_title AS "jobTitle", teams.name AS "teamName",
+    `SELECT status, invite_email AS "inviteEmail", job_title AS "jobTitle",
+       teams.name AS "teamName",
        (SELECT display_name FROM users WHERE id = get_current_user_id()) AS "inviterName"
      FROM memberships JOIN teams ON teams.id = team_id
-     WHERE memberships.id = $1 AND status = 'invited'`,
+     WHERE memberships.id = $1 FOR SHARE OF memberships`,
     [membershipId],
   );
   return rows[0];

@@ -62,10 +62,16 @@ export const timeZoneSchema = z
   .refine(name => TIME_ZONE_PATTERN.test(name) && isTimeZone(name), 'Must be an IANA time zone')
   .meta({ minLength: 1 });
 
-// PostgreSQL has no year 0000, which ISO 8601 allows.
+// ISO 8601 allows the year 0000, which PostgreSQL refuses.
 const hasSupportedYear = value => value >= '1900' && value < '2200';
 const YEAR_RANGE_MESSAGE = 'Year must be from 1900 to 2199';
 
 export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 
-export const instantSchema = z.iso.datetime().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
+// A pull returns milliseconds, so constraints must compare at that precision too.
+const truncateToMilliseconds = instant => instant.replace(/(\.\d{3})\d+/, '$1');
+
+export const instantSchema = z.iso
+  .datetime()
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
+  .overwrite(truncateToMilliseconds);

@@ -1,7 +1,7 @@
 import { withUserTransaction } from '../database/transactions.js';
 import { ApiError } from '../errors.js';
-import { compareEditableRow, hasRow } from '../repositories/entityRepository.js';
-import { findManagedInvite, updateInviteStatus } from '../repositories/teamRepository.js';
+import { hasRow } from '../repositories/entityRepository.js';
+import { lockManagedMembership, updateInviteStatus } from '../repositories/teamRepository.js';
 
 const createNotFoundError = () => new ApiError('NOT_FOUND', 'membershipId is not a pending invite');
 
@@ -18,27 +18,31 @@ export const acceptInvite = (context, userId, membershipId) =>
 export const declineInvite = (context, userId, membershipId) =>
   answerInvite(context, { userId, membershipId, status: 'declined' });
 
-async function getManagedInvite(client, membershipId) {
-  const invite = await findManagedInvite(client, membershipId);
-  if (invite) return invite;
-  const target = { entity: 'membership', entityId: membershipId, fields: {} };
-  const isForbidden = !(await compareEditableRow(client, target)) && (await hasRow(client, target));
-  if (isForbidden) throw new ApiError('FORBIDDEN', 'Only a manager of the team can send an invite');
-  throw createNotFoundError();
+async function lockPendingInvite(client, membershipId) {
+  const membership = await lockManagedMembership(client, membershipId);
+  if (!membership && (await hasRow(client, { entity: 'membership', entityId: membershipId }))) {
+    throw new ApiError('FORBIDDEN', 'Only a manager of the team can send an invite');
+  }
+  if (membership?.status !== 'invited') throw createNotFoundError();
+  return membership;
 }
 
 /** Queues the mail in the open transaction of `client`. */
 export async function enqueueInviteMail({ mailQueue }, client, membershipId) {
-  const { inviteEmail, ...parameters } = await getManagedInvite(client, membershipId);
-  await mailQueue.enqueue(client, { to: inviteEmail, template: 'invite', parameters });
+  const invite = await lockPendingInvite(client, membershipId);
+  const { inviteEmail, teamName, inviterName, jobTitle } = invite;
+  await mailQueue.enqueue(client, {
+    to: inviteEmail,
+    membershipId,
+    template: 'invite',
+    parameters: { teamName, inviterName, jobTitle },
+  });
 }
 
-export async function resendInvite(context, userId, membershipId) {
-  const { pool, rateLimiter } = context;
-  // Authorized first, so that nobody else can use up the limit of this invite.
-  await withUserTransaction(pool, userId, client => getManagedInvite(client, membershipId));
-  await rateLimiter.consume('inviteResend', membershipId);
-  await withUserTransaction(pool, userId, client =>
-    enqueueInviteMail(context, client, membershipId),
-  );
+export function resendInvite(context, userId, membershipId) {
+  return withUserTransaction(context.pool, userId, async client => {
+    await enqueueInviteMail(context, client, membershipId);
+    // Counted last, so that only a manager can exhaust the limit. A refusal rolls the mail back.
+    await context.rateLimiter.consume('inviteResend', membershipId);
+  });
 }

@@ -24,7 +24,7 @@ import {
 import { enqueueInviteMail } from './inviteService.js';
 import { parseChange } from './parseChange.js';
 
-const isInvite = write => write?.entity === 'membership' && write.operation === 'create';
+const isInvite = write => write.entity === 'membership' && write.operation === 'create';
 
 const isDeletion = write => write.operation === 'delete' || write.fields.status === 'removed';
 
@@ -60,32 +60,36 @@ async function applyWrite(client, write) {
   }
 }
 
-/** Counts one invite mail, and returns a rejection past the user's limit. */
-async function consumeInviteLimit({ rateLimiter }, userId) {
+/** Counts the invite against the user's limit, and queues its mail if it is applied. */
+async function applyInvite(context, client, { userId, write }) {
   try {
-    await rateLimiter.consume('invite', userId);
-    return undefined;
+    await context.rateLimiter.consume('invite', userId);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     return createRejection(error.code, error.message);
   }
+  const outcome = await applyWrite(client, write);
+  if (outcome === APPLIED) await enqueueInviteMail(context, client, write.entityId);
+  return outcome;
 }
 
 async function pushChange(context, push, input) {
-  const { write, rejection: inputRejection } = parseChange(input, push);
+  const { userId } = push;
+  const { write, rejection } = parseChange(input, push);
   // Without a valid changeId there is no key under which to record the outcome.
-  if (!idSchema.safeParse(input.changeId).success) return inputRejection;
-  // Before the transaction: the limiter needs a pool connection of its own.
-  const rejection = isInvite(write)
-    ? await consumeInviteLimit(context, push.userId)
-    : inputRejection;
+  if (!idSchema.safeParse(input.changeId).success) return rejection;
 
-  return withUserTransaction(context.pool, push.userId, async client => {
+  function applyChange(client) {
+    if (rejection) return rejection;
+    if (isInvite(write)) return applyInvite(context, client, { userId, write });
+    return applyWrite(client, write);
+  }
+
+  return withUserTransaction(context.pool, userId, async client => {
     const firstOutcome = await claimChange(client, input.changeId, write);
     if (firstOutcome) return firstOutcome;
-    const outcome = rejection ?? (await applyWrite(client, write));
+    const outcome = await applyChange(client);
     if (outcome !== APPLIED) await updateChangeOutcome(client, input.changeId, outcome);
-    else if (isInvite(write)) await enqueueInviteMail(context, client, write.entityId);
     return outcome;
   });
 }

@@ -7,7 +7,11 @@ export async function createEventFor({ teamId, manager }, member, eventFields) {
   await manager.create('scheduleItem', { eventId, assigneeIds: [membershipId] });
   await manager.create('hotel', { eventId, memberIds: [membershipId] });
   await manager.create('travelLeg', { eventId, teamId, membershipId });
-  await manager.create('vehicle', { teamId, driverMembershipId: membershipId });
+  await manager.create('vehicle', {
+    teamId,
+    driverMembershipId: membershipId,
+    eventIds: [eventId],
+  });
   return eventId;
 }
 
