@@ -52,10 +52,12 @@ function buildTeamScopes(store, membership) {
     .filter(
       event => isManager || (event.status !== 'draft' && event.publishedAt && isAssigned(event.id)),
     );
+  const omitHiddenEventIds = vehicle => ({
+    ...vehicle,
+    eventIds: vehicle.eventIds.filter(eventId => events.some(event => event.id === eventId)),
+  });
   const isVehicleVisible = vehicle =>
-    isManager ||
-    vehicle.driverMembershipId === membershipId ||
-    events.some(event => vehicle.eventIds.includes(event.id));
+    isManager || vehicle.driverMembershipId === membershipId || vehicle.eventIds.length > 0;
   const teamRows = {
     teams: store.list('team', { id: teamId }),
     memberships: store
@@ -66,7 +68,7 @@ function buildTeamScopes(store, membership) {
         displayName: store.find('user', { id: member.userId })?.displayName ?? null,
         inviteEmail: isManager || member === membership ? member.inviteEmail : null,
       })),
-    vehicles: store.list('vehicle', { teamId }).filter(isVehicleVisible),
+    vehicles: store.list('vehicle', { teamId }).map(omitHiddenEventIds).filter(isVehicleVisible),
   };
   return [
     [`team:${teamId}`, teamRows],

@@ -56,7 +56,8 @@ export class ModelState {
       row.eventIds = row.eventIds.filter(id => this.get(id));
     } else if (row.entity === 'travelLeg' && row.ownerUserId) {
       row.eventId = this.get(row.eventId) ? row.eventId : null;
-      row.blockId = this.get(row.blockId)?.isDeleted ? null : row.blockId;
+      const block = this.get(row.blockId);
+      row.blockId = block && !block.isDeleted ? row.blockId : null;
     }
   }
 

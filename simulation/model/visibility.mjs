@@ -81,11 +81,13 @@ function listTeamScopes(state, { id, teamId, role }) {
     }));
   const vehicles = state
     .list('vehicle', { teamId })
+    .map(vehicle => ({
+      ...vehicle,
+      eventIds: vehicle.eventIds.filter(eventId => events.some(event => event.id === eventId)),
+    }))
     .filter(
       ({ driverMembershipId, eventIds }) =>
-        !crewId ||
-        driverMembershipId === crewId ||
-        events.some(event => eventIds.includes(event.id)),
+        !crewId || driverMembershipId === crewId || eventIds.length > 0,
     );
   return [
     [`team:${teamId}`, [state.get(teamId), ...memberships, ...vehicles]],
