@@ -1,6 +1,6 @@
 import { createEvents } from 'ics';
 import { addDays } from './calendarDate.js';
-import { getLocalDate } from './time.js';
+import { hasDateEnded } from './time.js';
 
 /**
  * @typedef {object} CalendarLabels The user-visible wording.
@@ -116,10 +116,9 @@ export function selectSeasonContent(rows, hasPast, { now, deviceTimeZone }) {
   if (hasPast) {
     return rows;
   }
-  const today = getLocalDate(now, deviceTimeZone);
   return {
-    events: rows.events.filter(event => event.endDate >= getLocalDate(now, event.venueTz)),
+    events: rows.events.filter(event => !hasDateEnded(event.endDate, now, event.venueTz)),
     travelLegs: rows.travelLegs.filter(leg => leg.arriveAt >= now),
-    blocks: rows.blocks.filter(block => block.endDate >= today),
+    blocks: rows.blocks.filter(block => !hasDateEnded(block.endDate, now, deviceTimeZone)),
   };
 }

@@ -1,4 +1,4 @@
-import { getLocalDate } from './time.js';
+import { hasDateEnded } from './time.js';
 
 /** The fields whose change can make someone be in the wrong place, or there at the wrong time. */
 export const TRACKED_FIELDS = {
@@ -58,7 +58,7 @@ export function computeEventDiff({ entity, previous, current, membershipId }) {
 export function isUpcoming(row, { now, venueTz }) {
   const lastDate = row.endDate ?? row.checkOut;
   if (lastDate) {
-    return lastDate >= getLocalDate(now, venueTz);
+    return !hasDateEnded(lastDate, now, venueTz);
   }
   return (row.arriveAt ?? row.endsAt ?? row.startsAt) >= now;
 }

@@ -6,7 +6,7 @@ import {
   isAttendedEvent,
 } from './conflicts.js';
 import { getCountdown } from './countdown.js';
-import { getLocalDate } from './time.js';
+import { hasDateEnded } from './time.js';
 
 export const ALL_TEAMS_FILTER = 'all';
 export const PERSONAL_FILTER = 'personal';
@@ -19,12 +19,6 @@ export const PERSONAL_FILTER = 'personal';
 
 function matchesFilter(teamId, filter) {
   return filter === ALL_TEAMS_FILTER || filter === (teamId ?? PERSONAL_FILTER);
-}
-
-/** Converts `now` once a zone, because a conversion is slow on a phone and events share zones. */
-function createVenueDateLookup(now) {
-  const dateByZone = {};
-  return timeZone => (dateByZone[timeZone] ??= getLocalDate(now, timeZone));
 }
 
 function countTrackDaysByMonth(events) {
@@ -64,8 +58,7 @@ function findNextEvent(unfinishedEvents, clock) {
  * @returns {{ rows: SeasonRow[], nextEvent: object | null, hasEventRows: boolean }}
  */
 export function buildSeason({ events, blocks, filter, isPastShown, clock }) {
-  const getZoneDate = createVenueDateLookup(clock.now);
-  const isUnfinished = event => event.endDate >= getZoneDate(event.venueTz);
+  const isUnfinished = event => !hasDateEnded(event.endDate, clock.now, event.venueTz);
   const filteredEvents = events.filter(event => matchesFilter(event.teamId, filter));
   const unfinishedEvents = filteredEvents.filter(isUnfinished);
   const conflictsByEventId = groupConflictsByEventId(findConflicts({ events, blocks }));
@@ -79,7 +72,7 @@ export function buildSeason({ events, blocks, filter, isPastShown, clock }) {
     conflicts: (isUnfinished(event) && conflictsByEventId[event.id]) || [],
   }));
   const blockRows = (matchesFilter(null, filter) ? blocks : [])
-    .filter(block => isPastShown || block.endDate >= getZoneDate(clock.deviceTimeZone))
+    .filter(block => isPastShown || !hasDateEnded(block.endDate, clock.now, clock.deviceTimeZone))
     .map(block => ({ type: 'block', key: block.id, startDate: block.startDate, block }));
   const datedRows = [...eventRows, ...blockRows].sort(compareByStartDate);
 

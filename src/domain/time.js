@@ -63,6 +63,15 @@ export function getLocalDate(instant, timeZone) {
   return getWallTime(instant, timeZone).date;
 }
 
+/** Whether `date` is over in `timeZone` at `now`. The zone is consulted only when it can matter. */
+export function hasDateEnded(date, now, timeZone) {
+  const msSinceUtcEnd = Date.parse(now) - (Date.parse(date) + MS_PER_DAY);
+  // No zone is a whole day from UTC.
+  return Math.abs(msSinceUtcEnd) >= MS_PER_DAY
+    ? msSinceUtcEnd > 0
+    : getLocalDate(now, timeZone) > date;
+}
+
 /** Minutes by which `timeZone` is ahead of UTC at `instant`. */
 export function getOffsetMinutes(instant, timeZone) {
   const { date, time } = getWallTime(instant, timeZone);

@@ -5,6 +5,7 @@ import {
   getMinutesBetween,
   getWallTimeInstants,
   getZoneCity,
+  hasDateEnded,
   isRepeatedWallTime,
 } from './time.js';
 
@@ -82,4 +83,15 @@ it.each([
 
 it('names a zone by its city', () => {
   expect(getZoneCity('America/Argentina/Buenos_Aires')).toBe('Buenos Aires');
+});
+
+it.each([
+  ['2027-05-01T00:00:00.000Z', 'Europe/Brussels', false],
+  ['2027-05-09T09:59:00.000Z', 'Pacific/Kiritimati', false],
+  ['2027-05-09T10:00:00.000Z', 'Pacific/Kiritimati', true],
+  ['2027-05-10T10:59:00.000Z', 'Pacific/Pago_Pago', false],
+  ['2027-05-10T11:00:00.000Z', 'Pacific/Pago_Pago', true],
+  ['2027-06-01T00:00:00.000Z', 'Europe/Brussels', true],
+])('at %s in %s, reports the end of 9 May as %s', (now, timeZone, expected) => {
+  expect(hasDateEnded('2027-05-09', now, timeZone)).toBe(expected);
 });
