@@ -86,7 +86,9 @@ function getRangeError(maskedText, range) {
   if (range && !range.end && END_ONLY_PATTERN.test(maskedText)) {
     return 'noStart';
   }
-  return /\d[:h]\d+ ?- ?T|T ?- ?\d+:\d/.test(maskedText) ? 'invalidTime' : undefined;
+  return /\d[:h]\d+ ?- ?T|[a-z](?:\d{2,}|[7-9])-T|T ?- ?\d+:\d/.test(maskedText)
+    ? 'invalidTime'
+    : undefined;
 }
 
 function getRangeMinutes({ start, end }) {

@@ -149,6 +149,7 @@ describe('lines that are listed', () => {
     ['25:00 Race', 'invalidTime'],
     ['09:75 Race', 'invalidTime'],
     ['9:0-10:00 Race', 'invalidTime'],
+    ['Practice10-10:40 a.m.', 'invalidTime'],
     ['FP109:00-10:00', 'invalidTime'],
     ['15:00-14:00 Qualifying', 'endBeforeStart'],
     ['09:00 Practice, 11:00 Qualifying', 'severalTimes'],
