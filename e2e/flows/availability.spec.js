@@ -39,6 +39,7 @@ test('acceptance check 3: a manager sees busy dates and nothing else of a block'
     beforeLaunch: page => page.on('response', recordResponse),
   });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openWorkspace(page, TEAM_NAME, 'Availability');
 
   const busyCells = page.getByRole('img', { name: /^Jo Okafor/ });
@@ -76,6 +77,7 @@ test('a tap assigns a busy member offline, the count leads to the conflict, and 
   await member.create('personalBlock', { startDate: '2027-09-03', endDate: '2027-09-03' });
   const phone = await openPhone(manager, { now: NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openWorkspace(page, TEAM_NAME, 'Availability');
   await page.getByRole('button', { name: 'Next event' }).click();
   await expect(getCell(page, 'Jo Okafor, Fri 3 Sep, busy')).toBeInViewport();

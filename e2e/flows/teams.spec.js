@@ -20,6 +20,7 @@ test('a manager creates a team and invites two people, who accept and decline', 
   const mia = await createAccount({ displayName: 'Mia Ferrante' });
   const phone = await openPhone(await createAccount());
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
 
   await test.step('creating needs a connection and keeps the name', async () => {
     await openTeamsTab(page);
@@ -106,6 +107,7 @@ test('a demoted manager’s queued edits are reverted, and they are told', async
   });
   const phone = await openPhone(member, { now: NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openWorkspace(page, TEAM_NAME, 'Vehicles');
   await phone.goOffline();
   await page.getByRole('button', { name: 'Add vehicle' }).click();

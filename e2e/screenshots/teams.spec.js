@@ -15,6 +15,7 @@ const DENSE = { isDense: true };
 test('teams of a freelancer', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.freelancer, { now: NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openTeamsTab(page);
   await expect(page.getByText('next: Silverstone 500')).toBeVisible();
   await phone.capture('teams-list', DENSE);
@@ -34,6 +35,7 @@ test('teams of a freelancer', async ({ demo, openPhone }) => {
 test('a first team', async ({ createAccount, openPhone }) => {
   const phone = await openPhone(await createAccount(), { now: NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openTeamsTab(page);
   await expect(page.getByText('No teams yet')).toBeVisible();
   await phone.capture('teams-empty');
@@ -57,6 +59,7 @@ test('a first team', async ({ createAccount, openPhone }) => {
 test('workspace events, crew and settings', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.manager, { now: NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openWorkspace(page, 'Nordlicht Racing');
   await expect(page.getByText('1 busy')).toBeVisible();
   await phone.capture('workspace-events', DENSE);
@@ -91,6 +94,7 @@ test('workspace events, crew and settings', async ({ demo, openPhone }) => {
 test('workspace vehicles', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.manager, { now: NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openWorkspace(page, 'Nordlicht Racing', 'Vehicles');
   await phone.capture('workspace-vehicles', DENSE);
   await page.getByRole('button', { name: 'Race transporter' }).click();
@@ -102,6 +106,7 @@ test('workspace vehicles', async ({ demo, openPhone }) => {
 test('workspace availability', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.manager, { now: NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openWorkspace(page, 'Nordlicht Racing', 'Availability');
   await page.getByRole('button', { name: '1 conflict' }).click();
   await phone.capture('availability', DENSE);
@@ -134,6 +139,7 @@ test('overlapping events, and a lost permission', async ({ createAccount, openPh
   });
   const phone = await openPhone(member, { now: NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openWorkspace(page, TEAM_NAME, 'Vehicles');
   await phone.capture('workspace-vehicles-overlap');
   await page.getByRole('button', { name: LONG_NAME }).click();

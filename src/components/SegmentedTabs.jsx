@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 import { Text } from './Text';
@@ -15,9 +15,15 @@ const SCROLL_MARGIN = 96;
 export function SegmentedTabs({ tabs, value, onChange }) {
   const styles = useStyles();
   const scrollRef = useRef(null);
+  const [leftByValue, setLeftByValue] = useState({});
+  const selectedLeft = leftByValue[value] ?? 0;
 
-  const scrollToTab = ({ nativeEvent }) =>
-    scrollRef.current?.scrollTo({ x: nativeEvent.layout.x - SCROLL_MARGIN, animated: false });
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: selectedLeft - SCROLL_MARGIN, animated: false });
+  }, [selectedLeft]);
+
+  const recordLeft = (tab, { nativeEvent: { layout } }) =>
+    setLeftByValue(previous => ({ ...previous, [tab.value]: layout.x }));
 
   return (
     <View style={styles.track}>
@@ -36,7 +42,7 @@ export function SegmentedTabs({ tabs, value, onChange }) {
               role="tab"
               aria-label={tab.accessibilityLabel}
               aria-selected={isSelected}
-              onLayout={isSelected ? scrollToTab : undefined}
+              onLayout={event => recordLeft(tab, event)}
               onPress={() => onChange(tab.value)}
               style={styles.touchTarget}
             >

@@ -42,7 +42,12 @@ export function AvailabilityTab({ teamDetail, schedule, onAdd }) {
   }, [syncNow]);
 
   return schedule.rows.length > 1 ? (
-    <CrewAvailability team={teamDetail.team} schedule={schedule} />
+    // The first column changes with the year, so the scroll position starts afresh.
+    <CrewAvailability
+      key={getGridRange(schedule.today).startDate}
+      team={teamDetail.team}
+      schedule={schedule}
+    />
   ) : (
     <EmptyTab tab="availability" icon={CalendarRange} onAdd={onAdd} />
   );
