@@ -111,13 +111,6 @@ export function incrementAttemptCount(execute, changeId) {
   ]);
 }
 
-export function clearBlockReferences(execute, changes) {
-  return execute(
-    `UPDATE outbox SET fields = json_set(fields, '$.blockId', NULL) WHERE change_id ${IN_LIST}`,
-    [JSON.stringify(changes.map(change => change.changeId))],
-  );
-}
-
 export function deleteChanges(execute, changes) {
   return execute(`DELETE FROM outbox WHERE change_id ${IN_LIST}`, [
     JSON.stringify(changes.map(change => change.changeId)),

@@ -1,7 +1,6 @@
 import { assertCountLimits } from '../database/assertCountLimits.js';
 import {
   appendChanges,
-  clearBlockReferences,
   deleteChanges,
   listChangeGroup,
   listWaitingChanges,
@@ -84,15 +83,6 @@ export async function requeueChange(transaction, changeId) {
   await rebuildRecords(transaction, failedChanges);
 }
 
-/** A leg survives its block, but the server rejects the id of a block that it never received. */
-async function detachWaitingLegs(transaction, waitingChanges, { operation, entityId }) {
-  const legChanges = waitingChanges.filter(change => change.fields.blockId === entityId);
-  if (operation === 'create' && legChanges.length > 0) {
-    await clearBlockReferences(transaction.execute, legChanges);
-    await rebuildRecords(transaction, legChanges);
-  }
-}
-
 /**
  * Deletes a change from the outbox: a failed one with its group, and a waiting create with the
  * changes of the rows that cannot exist without it.
@@ -104,7 +94,6 @@ export async function discardChange(transaction, changeId) {
     const waitingChanges = await listWaitingChanges(execute);
     const dependents = findCreateDependents(waitingChanges, changes, getParentIds);
     changes = [...changes, ...waitingChanges.filter(change => dependents.has(change.changeId))];
-    await detachWaitingLegs(transaction, waitingChanges, changes[0]);
     // The server may have applied a change whose response was lost; the next pull decides.
     await clearScopeVersions(
       execute,
