@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ICON_BY_VEHICLE_KIND } from '../components/entityIcons';
+import { AddedNotice } from '../components/form/AddedNotice';
 import { ChoiceField } from '../components/form/ChoiceField';
 import { EditorSheet } from '../components/form/EditorSheet';
 import { TextField } from '../components/form/TextField';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { MissingSheet } from '../components/MissingContent';
-import { showToast } from '../components/Toast';
 import { vehicleFormSchema } from '../domain/forms/teamForms.js';
 import { createVehicleChange, getVehicleValues } from '../domain/vehicles.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
@@ -37,7 +37,7 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
   const saveChanges = useSaveChanges();
   const [initialValues] = useState(() => getVehicleValues(vehicle, eventId));
   const form = useEditorForm({ schema: vehicleFormSchema, defaultValues: initialValues });
-  const [addedCount, setAddedCount] = useState(0);
+  const [addedLabels, setAddedLabels] = useState([]);
   const kind = useWatch({ control: form.control, name: 'kind' });
 
   const handleSave = async values => {
@@ -47,9 +47,8 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
 
   const handleSaveAndAdd = async values => {
     await handleSave(values);
-    showToast({ message: t('workspace.vehicle.added', { label: values.label }) });
     form.reset({ ...initialValues, kind: values.kind, eventIds: values.eventIds });
-    setAddedCount(addedCount + 1);
+    setAddedLabels([...addedLabels, values.label]);
     return false;
   };
 
@@ -63,13 +62,14 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
   return (
     <EditorSheet
       form={form}
-      contentKey={addedCount}
+      contentKey={addedLabels.length}
       eyebrow={teamDetail.team.name}
       title={t(vehicle ? 'workspace.vehicle.editTitle' : 'workspace.vehicles.add')}
       onSave={handleSave}
       secondarySave={!vehicle && { label: t('common.saveAndAddAnother'), onSave: handleSaveAndAdd }}
       deletion={deletion}
     >
+      {addedLabels.length > 0 && <AddedNotice name={addedLabels.at(-1)} />}
       <ChoiceField
         name="kind"
         label={t('workspace.vehicle.kindLabel')}
@@ -83,7 +83,7 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
         name="label"
         label={t('workspace.vehicle.name')}
         placeholder={t(`workspace.vehicle.${kind}.namePlaceholder`)}
-        autoFocus={addedCount > 0}
+        autoFocus={addedLabels.length > 0}
       />
       <TextField
         isOptional

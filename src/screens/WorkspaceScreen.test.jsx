@@ -88,3 +88,12 @@ it('assigns a member once when their cell is tapped twice at once', async () => 
   expect((await owner.pullScope(`event:${event.id}`)).eventAssignments).toHaveLength(1);
   expect(screen.getByText('Jo Okafor is on 6 Hours of Spa')).toBeOnTheScreen();
 });
+
+it('starts the next vehicle with an empty name after "Save and add another"', async () => {
+  await renderWorkspace('Vehicles');
+  await pressByRole('button', 'Add vehicle');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Spare chassis');
+  await pressByRole('button', 'Save and add another');
+  await screen.findByText(/Spare chassis.*added|Added.*Spare chassis/);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+});
