@@ -67,6 +67,15 @@ describe('removing a member', () => {
     expect((await pullEventRows()).scheduleItems).toMatchObject([{ needsAssignee: false }]);
   });
 
+  it("makes their item the whole crew's when that edit was queued before the removal", async () => {
+    const id = await manager.create('scheduleItem', { eventId, assigneeIds: [crew.membershipId] });
+    await removeCrew();
+
+    await manager.update('scheduleItem', id, { assigneeIds: [] });
+
+    expect((await pullEventRows()).scheduleItems).toMatchObject([{ needsAssignee: false }]);
+  });
+
   it('drops them from an item that was queued before the removal', async () => {
     await removeCrew();
 

@@ -83,7 +83,7 @@ function applyEdit(state, { entity, entityId, operation, fields }, { userId, isL
     const isDeletion = operation === 'delete' || fields.status === 'removed';
     return { status: isDeletion ? 'applied' : 'rejected' };
   }
-  const row = { ...storedRow, ...fields };
+  const row = { ...storedRow, ...(fields.assigneeIds && { needsAssignee: false }), ...fields };
   if (!isLatestWrite) {
     const isNoOp = operation === 'update' && isDeepStrictEqual(row, storedRow);
     return { status: isNoOp ? 'applied' : 'superseded' };

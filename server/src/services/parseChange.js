@@ -61,6 +61,8 @@ export function parseChange(input, push) {
   if (!parsedFields.success) return rejectIssues(parsedFields.error);
   const fields = parsedFields.data;
   if (operation === 'create' && ownerField && !fields.teamId) fields[ownerField] = push.userId;
+  // A removal can set needsAssignee after the device emptied the list to mean the whole crew.
+  if (fields.assigneeIds) fields.needsAssignee ??= false;
 
   const updatedAt = correctUpdatedAt(parsedChange.data.updatedAt, push);
   return { write: { entity, entityId, operation, fields, updatedAt, deviceId: push.deviceId } };
