@@ -27,7 +27,8 @@ const createOptional = (percentage, arbitrary) =>
     { weight: percentage, arbitrary },
   );
 
-const choice = fc.nat(999);
+// Shrinking removes steps and faults; a smaller choice would not simplify a failure.
+const choice = fc.noShrink(fc.nat(999));
 const deviceIndex = fc.nat(DEVICE_USER_INDEXES.length - 1);
 const clockOffsetMs = fc.constantFrom(0, HOUR_MS, -HOUR_MS);
 
@@ -37,11 +38,13 @@ const WEIGHTED_EDIT_NAMES = Object.keys(EDITS).flatMap(name =>
   Array(RARE_EDIT_PATTERN.test(name) ? 1 : 3).fill(name),
 );
 
-const edit = fc.record({
-  editNames: createTuple(fc.constantFrom(...WEIGHTED_EDIT_NAMES), 3),
-  // Choice 0 is the oldest row, so that devices often edit the same one.
-  choices: createTuple(fc.oneof(fc.constant(0), choice), 7),
-});
+const edit = fc.noShrink(
+  fc.record({
+    editNames: createTuple(fc.constantFrom(...WEIGHTED_EDIT_NAMES), 3),
+    // Choice 0 is the oldest row, so that devices often edit the same one.
+    choices: createTuple(fc.oneof(fc.constant(0), choice), 7),
+  }),
+);
 
 const fault = fc.record({
   // The two commit faults apply only to a push, so they are drawn more often.

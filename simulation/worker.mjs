@@ -7,6 +7,8 @@ import { runScenario } from './runScenario.mjs';
 import { scenarioArbitrary } from './scenario.mjs';
 import { installVirtualTime } from './virtualTime.mjs';
 
+const SHRINK_TIMEOUT_MS = 120_000;
+
 const omitNull = (key, value) => value ?? undefined;
 
 function describeFailure({ errorInstance, counterexample: [scenario] }, isShrinking) {
@@ -31,7 +33,12 @@ for await (const [{ seed, isShrinking }] of messages) {
     fc.asyncProperty(scenarioArbitrary, scenario =>
       runScenario({ backend, time, counters }, scenario),
     ),
-    { seed, numRuns: 1, unbiased: true, endOnFailure: !isShrinking },
+    {
+      seed,
+      numRuns: 1,
+      unbiased: true,
+      ...(isShrinking ? { skipAllAfterTimeLimit: SHRINK_TIMEOUT_MS } : { endOnFailure: true }),
+    },
   );
   process.send({ seed, counts, failure: result.failed && describeFailure(result, isShrinking) });
 }

@@ -19,7 +19,7 @@ function canEdit(state, userId, row) {
 }
 
 function hasValidReferences(state, row) {
-  const listedIds = [row.assigneeIds, row.memberIds, row.driverMembershipId, row.blockId];
+  const listedIds = [row.assigneeIds, row.memberIds, row.driverMembershipId];
   const hasKnownIds = listedIds.flat().every(id => !id || state.get(id));
   const hasMemberAndEvent = state.isCurrentMember(row.membershipId) && state.get(row.eventId);
   return hasKnownIds && (!row.membershipId || hasMemberAndEvent);
