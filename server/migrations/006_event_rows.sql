@@ -8,7 +8,8 @@ CREATE TABLE sessions (
   location short_text NOT NULL DEFAULT '',
   note note_text NOT NULL DEFAULT '',
   is_time_confirmed boolean NOT NULL DEFAULT true,
-  CONSTRAINT time_order CHECK (ends_at > starts_at)
+  CONSTRAINT time_order CHECK (ends_at > starts_at),
+  CONSTRAINT item_length_limit CHECK (ends_at - starts_at <= interval '14 days')
 );
 
 CREATE TABLE schedule_items (
@@ -21,7 +22,8 @@ CREATE TABLE schedule_items (
   -- Empty means the whole crew, unless needs_assignee is set.
   assignee_ids uuid[] NOT NULL DEFAULT '{}',
   needs_assignee boolean NOT NULL DEFAULT false,
-  CONSTRAINT time_order CHECK (ends_at > starts_at)
+  CONSTRAINT time_order CHECK (ends_at > starts_at),
+  CONSTRAINT item_length_limit CHECK (ends_at - starts_at <= interval '14 days')
 );
 
 CREATE TABLE meals (

@@ -53,6 +53,15 @@ describe('lengths', () => {
     await expectLimit(changes, '14 days');
   });
 
+  it.each(['session', 'scheduleItem'])('limits a %s to 14 days', async entity => {
+    const eventId = await manager.create('event');
+    const changes = ['2027-06-15T08:00:00.000Z', '2027-06-15T08:01:00.000Z'].map(endsAt =>
+      buildCreate(entity, { eventId, startsAt: '2027-06-01T08:00:00.000Z', endsAt }),
+    );
+
+    await expectLimit(changes, '14 days');
+  });
+
   it('limits a block to 366 days', async () => {
     const changes = ['2028-12-31', '2029-01-01'].map(endDate =>
       buildCreate('personalBlock', { startDate: '2028-01-01', endDate }),

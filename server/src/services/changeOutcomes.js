@@ -40,6 +40,7 @@ const OUTCOMES_BY_CONSTRAINT = {
   travel_order: rejectInvalid('arriveAt must be on or after departAt'),
   complete_pin: rejectInvalid('venueLat and venueLng must both be set or both be null'),
   leg_owner: rejectInvalid('A team-booked leg has teamId, membershipId, eventId and no blockId'),
+  item_length_limit: rejectOverLimit('A session or schedule item lasts at most 14 days'),
   event_length_limit: rejectOverLimit('An event lasts at most 14 days'),
   block_length_limit: rejectOverLimit('A block lasts at most 366 days'),
   event_row_limit: rejectOverLimit('An event has at most 2,000 rows'),

@@ -5,7 +5,7 @@ import { formatCoordinates, parseCoordinates } from '../coordinates.js';
 import { moveEventRows } from '../moveEventRows.js';
 import { pickChangedFields } from '../rowChanges.js';
 
-const MAX_EVENT_DAY_COUNT = 14;
+export const MAX_EVENT_DAY_COUNT = 14;
 const DEFAULT_DAY_COUNT = 3;
 
 function validateEvent({ startDate, endDate, pinText }, context) {

@@ -8,13 +8,16 @@ import {
 import { getDaysBetween } from '../calendarDate.js';
 import { createId } from '../createId.js';
 import { moveRowTimes } from '../moveEventRows.js';
-import { getLocalDate } from '../time.js';
+import { getLocalDate, getMinutesBetween } from '../time.js';
+import { MAX_EVENT_DAY_COUNT } from './eventForm.js';
 import {
   createWallTimeShape,
   getWallTimeValues,
   resolveWallTime,
   validateWallTime,
 } from './wallTime.js';
+
+const MAX_ITEM_MINUTES = MAX_EVENT_DAY_COUNT * 24 * 60;
 
 /** Each entity's fields apart from its times. */
 const DETAIL_SCHEMA_BY_ENTITY = {
@@ -51,13 +54,19 @@ export function createItemFormSchema(entity, timeZone) {
     .superRefine((values, context) => {
       const startsAt = validateWallTime(values, 'start', timeZone, context);
       const endsAt = validateWallTime(values, 'end', timeZone, context);
-      if (startsAt && endsAt && endsAt <= startsAt) {
+      if (!startsAt || !endsAt) {
+        return;
+      }
+      if (endsAt <= startsAt) {
         const path = [values.endDate < values.startDate ? 'endDate' : 'endTime'];
         context.addIssue({
           code: 'custom',
           path,
           params: { messageKey: 'event.item.endTooEarly' },
         });
+      } else if (getMinutesBetween(startsAt, endsAt) > MAX_ITEM_MINUTES) {
+        const params = { messageKey: 'event.item.tooLong', limit: MAX_EVENT_DAY_COUNT };
+        context.addIssue({ code: 'custom', path: ['endDate'], params });
       }
     });
 }

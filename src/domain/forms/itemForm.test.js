@@ -41,6 +41,10 @@ describe('createItemFormSchema', () => {
     expect(listInvalidFields('session', { endDate: '2027-05-07' })).toEqual(['endDate']);
   });
 
+  it('refuses an end in the wrong year', () => {
+    expect(listInvalidFields('session', { endDate: '2028-05-09' })).toEqual(['endDate']);
+  });
+
   it('requires the end of a session', () => {
     expect(listInvalidFields('session', NO_END)).toEqual(['endDate', 'endTime']);
   });
