@@ -14,7 +14,7 @@ export const SCREEN_ROUTES = {
   EventDetail: () => require('../screens/EventDetailScreen').EventDetailScreen,
 
   // Personal planning
-  WhatTeamsSee: () => require('../screens/SharedAvailabilityScreen').SharedAvailabilityScreen,
+  SharedAvailability: () => require('../screens/SharedAvailabilityScreen').SharedAvailabilityScreen,
 
   // Event planning
   EventOverview: () => require('../screens/EventOverviewScreen').EventOverviewScreen,

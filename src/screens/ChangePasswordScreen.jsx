@@ -1,12 +1,12 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { changePasswordRequestSchema } from '../api/generated/schemas.js';
+import { CurrentPasswordField, NewPasswordField } from '../components/account/CredentialFields';
 import { EditorSheet } from '../components/form/EditorSheet';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { Notice } from '../components/Notice';
 import { showToast } from '../components/Toast';
 import { useAuthActions } from '../hooks/useAuthActions';
-import { CurrentPasswordField, NewPasswordField } from './SignIn/CredentialFields';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();

@@ -5,8 +5,11 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { deleteAccountRequestSchema } from '../api/generated/schemas.js';
+import { CurrentPasswordField } from '../components/account/CredentialFields';
+import { useAccountForm } from '../components/account/useAccountForm';
 import { Button } from '../components/Button';
 import { useConfirm } from '../components/Confirmation';
+import { ExplanationRow } from '../components/ExplanationRow';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
@@ -15,9 +18,6 @@ import { BackHeader } from '../components/ScreenHeader';
 import { showToast } from '../components/Toast';
 import { useAuthActions } from '../hooks/useAuthActions';
 import { openWorkspace } from '../navigation/openWorkspace';
-import { ExplanationRow } from './Settings/ExplanationRow';
-import { CurrentPasswordField } from './SignIn/CredentialFields';
-import { useAccountForm } from './SignIn/useAccountForm';
 
 export function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation();

@@ -9,6 +9,7 @@ import { setFormValues } from '../components/form/setFormValues';
 import { TextField } from '../components/form/TextField';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { showToast } from '../components/Toast';
+import { VenueFields } from '../components/venue/VenueFields';
 import { addDays, countDays } from '../domain/calendarDate.js';
 import { createId } from '../domain/createId.js';
 import { formatDateRange } from '../domain/dateFormat.js';
@@ -16,7 +17,6 @@ import { duplicateEventRows } from '../domain/duplicateEvent.js';
 import { createEventChange, eventFormSchema, getEventValues } from '../domain/forms/eventForm.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
 import { PartChecklist } from './DuplicateEvent/PartChecklist';
-import { VenueFields } from './EventEditor/VenueFields';
 
 const ALL_PARTS = { hasSessions: true, hasScheduleItems: true, hasMeals: true, hasCrew: true };
 

@@ -11,6 +11,7 @@ import { TextField } from '../components/form/TextField';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { MissingSheet } from '../components/MissingContent';
 import { showToast } from '../components/Toast';
+import { VenueFields } from '../components/venue/VenueFields';
 import { createId } from '../domain/createId.js';
 import {
   createEventChange,
@@ -22,7 +23,6 @@ import {
 import { useSaveChanges } from '../hooks/useSaveChanges';
 import { useTeam } from '../hooks/useTeam';
 import { KeepWallTimesQuestion, MoveItemsQuestion } from './EventEditor/MoveQuestions';
-import { VenueFields } from './EventEditor/VenueFields';
 
 /** Params: `eventId` edits an event; otherwise creates one for `teamId`, or a personal one. */
 export function EventEditorScreen({ route }) {

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, BadgeRow, QueuedBadge } from '../components/Badge';
 import { Card } from '../components/Card';
-import { formatMemberNames } from '../components/crew/formatMemberNames';
 import { EditableEvent } from '../components/EditableEvent';
 import { EmptyState } from '../components/EmptyState';
 import { IconButton } from '../components/IconButton';
@@ -17,6 +16,7 @@ import { useImmediateSave } from '../components/useImmediateSave';
 import { getOverlap } from '../domain/calendarDate.js';
 import { toggleIds } from '../domain/eventCrew.js';
 import { useEvents } from '../hooks/useEvents';
+import { formatMemberNames } from '../i18n/memberNames';
 import { spacing } from '../theme';
 
 /** The team's vehicles, ticked when they go to this event. Params: `eventId`. */

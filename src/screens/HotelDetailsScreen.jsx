@@ -1,12 +1,12 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
+import { AddressRow, DetailRow, DetailSheet } from '../components/DetailSheet';
 import { ListGroup } from '../components/ListGroup';
 import { MissingSheet } from '../components/MissingContent';
 import { formatDate } from '../domain/dateFormat.js';
-import { AddressRow, DetailRow, DetailSheet } from './EventDetail/DetailSheet';
-import { listMemberNames } from './EventDetail/listMemberNames';
-import { useEventRow } from './EventDetail/useEventRow';
+import { useEventRow } from '../hooks/useEventRow';
+import { formatMemberNames } from '../i18n/memberNames';
 
 /** Params: `eventId`, `hotelId`. */
 export function HotelDetailsScreen({ navigation, route }) {
@@ -22,7 +22,7 @@ export function HotelDetailsScreen({ navigation, route }) {
 
   const guestNames = hotel.isWholeCrew
     ? t('weekend.item.wholeCrew')
-    : listMemberNames(detail.memberships, hotel.memberIds);
+    : formatMemberNames(detail.memberships, hotel.memberIds, Infinity);
   const footer = detail.canEdit && (
     <Button
       variant="secondary"

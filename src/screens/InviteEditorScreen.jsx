@@ -7,6 +7,8 @@ import { SwitchField } from '../components/form/SwitchField';
 import { TextField } from '../components/form/TextField';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { Notice } from '../components/Notice';
+import { JobTitleField } from '../components/team/JobTitleField';
+import { ManagedTeamSheet } from '../components/team/ManagedTeamSheet';
 import { showToast } from '../components/Toast';
 import {
   classifyEmailList,
@@ -16,8 +18,6 @@ import {
 import { createInviteChanges } from '../domain/inviteChanges.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
 import { useSyncStatus } from '../hooks/useSyncStatus';
-import { JobTitleField } from './Teams/JobTitleField';
-import { ManagedTeamSheet } from './Teams/ManagedTeamSheet';
 
 const MAX_LISTED_EMAIL_COUNT = 3;
 

@@ -2,24 +2,27 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
+import { DetailRow, DetailSheet } from '../components/DetailSheet';
 import { ListGroup } from '../components/ListGroup';
 import { MissingSheet } from '../components/MissingContent';
 import { formatDate, formatDuration } from '../domain/dateFormat.js';
 import { formatOffset, getMinutesBetween, getZoneCity } from '../domain/time.js';
 import { buildTimeline, formatTabTime } from '../domain/timeline.js';
 import { useDisplayZone } from '../hooks/useDisplayZone';
+import { useEventRow } from '../hooks/useEventRow';
 import { i18n } from '../i18n/i18n';
+import { formatMemberNames } from '../i18n/memberNames';
 import { getItemTitle } from '../i18n/rowTitles';
-import { DetailRow, DetailSheet } from './EventDetail/DetailSheet';
-import { listMemberNames } from './EventDetail/listMemberNames';
-import { useEventRow } from './EventDetail/useEventRow';
 
 function describeAssignees(item, memberships) {
   if (item.assigneeIds.length === 0) {
     return i18n.t(item.needsAssignee ? 'weekend.item.unassigned' : 'weekend.item.wholeCrew');
   }
   // Crew do not receive the memberships of people who are only invited.
-  return listMemberNames(memberships, item.assigneeIds) || i18n.t('weekend.item.invitedMember');
+  return (
+    formatMemberNames(memberships, item.assigneeIds, Infinity) ||
+    i18n.t('weekend.item.invitedMember')
+  );
 }
 
 /** A session, schedule item or meal in full. Params: `eventId`, `itemId`. */

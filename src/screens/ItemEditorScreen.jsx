@@ -4,6 +4,7 @@ import { EditableEvent } from '../components/EditableEvent';
 import { AddedNotice } from '../components/form/AddedNotice';
 import { EditorSheet } from '../components/form/EditorSheet';
 import { useEditorForm } from '../components/form/useEditorForm';
+import { ItemFields } from '../components/item/ItemFields';
 import { MissingSheet } from '../components/MissingContent';
 import { createNewcomerAssignments } from '../domain/crewAssignments.js';
 import { createFollowingItem, createItemOnDate } from '../domain/forms/itemDefaults.js';
@@ -18,7 +19,6 @@ import { getZoneCity } from '../domain/time.js';
 import { ROWS_KEY_BY_ENTITY } from '../domain/timeline.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
 import { getItemTitle } from '../i18n/rowTitles';
-import { ItemFields } from './ItemEditor/ItemFields';
 
 /**
  * Params: `eventId`, `entity` (`session`, `scheduleItem` or `meal`), and `itemId` to edit an item

@@ -7,14 +7,14 @@ import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
+import { InviteCard } from '../components/team/InviteCard';
+import { useTeamRequest } from '../components/team/useTeamRequest';
 import { Text } from '../components/Text';
 import { useAuthState } from '../hooks/useAuthState';
 import { useInvites } from '../hooks/useInvites';
 import { useServices } from '../hooks/useServices';
 import { useSyncNow } from '../hooks/useSyncNow';
 import { spacing } from '../theme';
-import { InviteCard } from './Teams/InviteCard';
-import { useTeamRequest } from './Teams/useTeamRequest';
 
 /** A sheet with the user's pending invites, or the address at which a team can invite them. */
 export function JoinTeamScreen({ navigation }) {

@@ -8,15 +8,15 @@ import { SwitchField } from '../components/form/SwitchField';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { MissingSheet } from '../components/MissingContent';
 import { Notice } from '../components/Notice';
+import { JobTitleField } from '../components/team/JobTitleField';
+import { ManagedTeamSheet } from '../components/team/ManagedTeamSheet';
 import { Text } from '../components/Text';
 import { memberFormSchema, toMembershipFields } from '../domain/forms/teamForms.js';
 import { createInviteChanges, createRemovalChange } from '../domain/inviteChanges.js';
 import { getMemberName, isLastManager } from '../domain/members.js';
 import { pickChangedFields } from '../domain/rowChanges.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
-import { InviteStatus } from './Teams/InviteStatus';
-import { JobTitleField } from './Teams/JobTitleField';
-import { ManagedTeamSheet } from './Teams/ManagedTeamSheet';
+import { InviteStatus } from './MemberEditor/InviteStatus';
 
 /** A member's job title and role, and their invite or removal. Params: `teamId`, `membershipId`. */
 export function MemberEditorScreen({ route }) {

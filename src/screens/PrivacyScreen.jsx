@@ -5,10 +5,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import Server from 'lucide-react-native/icons/server';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
+import { ExplanationRow } from '../components/ExplanationRow';
 import { ListGroup } from '../components/ListGroup';
 import { Screen } from '../components/Screen';
 import { BackHeader } from '../components/ScreenHeader';
-import { ExplanationRow } from './Settings/ExplanationRow';
 
 const ICON_BY_SECTION = {
   private: Lock,

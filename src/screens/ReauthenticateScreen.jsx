@@ -1,13 +1,13 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { loginRequestSchema } from '../api/generated/schemas.js';
+import { CurrentPasswordField } from '../components/account/CredentialFields';
+import { useAccountForm } from '../components/account/useAccountForm';
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { useAuthActions } from '../hooks/useAuthActions';
 import { useAuthState } from '../hooks/useAuthState';
-import { CurrentPasswordField } from './SignIn/CredentialFields';
-import { useAccountForm } from './SignIn/useAccountForm';
 
 /** Asks for the password after the server has refused the refresh token. */
 export function ReauthenticateScreen({ navigation }) {

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { codeRequestSchema } from '../api/generated/schemas.js';
+import { EmailField } from '../components/account/CredentialFields';
+import { useAccountForm } from '../components/account/useAccountForm';
 import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
 import { BackHeader, PageTitle } from '../components/ScreenHeader';
 import { useAuthActions } from '../hooks/useAuthActions';
 import { useAuthState } from '../hooks/useAuthState';
-import { EmailField } from './SignIn/CredentialFields';
-import { NewPasswordSheet } from './SignIn/NewPasswordSheet';
-import { useAccountForm } from './SignIn/useAccountForm';
+import { NewPasswordSheet } from './ResetPassword/NewPasswordSheet';
 
 /** Reached from the sign-in screen, and from "Sign in again" while signed in. Params: `email`. */
 export function ResetPasswordScreen({ navigation, route }) {

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { loginRequestSchema } from '../api/generated/schemas.js';
+import { CurrentPasswordField, EmailField } from '../components/account/CredentialFields';
+import { useAccountForm } from '../components/account/useAccountForm';
+import { VerifyEmailSheet } from '../components/account/VerifyEmailSheet';
 import { Button } from '../components/Button';
 import { ContentScrollView } from '../components/ContentScrollView';
 import { useBottomInset } from '../components/useBottomInset';
 import { useAuthActions } from '../hooks/useAuthActions';
 import { spacing } from '../theme';
 import { BrandHero } from './SignIn/BrandHero';
-import { CurrentPasswordField, EmailField } from './SignIn/CredentialFields';
-import { useAccountForm } from './SignIn/useAccountForm';
-import { VerifyEmailSheet } from './SignIn/VerifyEmailSheet';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();

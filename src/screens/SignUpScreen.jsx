@@ -2,6 +2,9 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { signUpRequestSchema } from '../api/generated/schemas.js';
+import { EmailField, NewPasswordField } from '../components/account/CredentialFields';
+import { useAccountForm } from '../components/account/useAccountForm';
+import { VerifyEmailSheet } from '../components/account/VerifyEmailSheet';
 import { Button } from '../components/Button';
 import { TextField } from '../components/form/TextField';
 import { TimeZoneField } from '../components/form/TimeZoneField';
@@ -9,9 +12,6 @@ import { Screen } from '../components/Screen';
 import { BackHeader, PageTitle } from '../components/ScreenHeader';
 import { useAuthActions } from '../hooks/useAuthActions';
 import { useServices } from '../hooks/useServices';
-import { EmailField, NewPasswordField } from './SignIn/CredentialFields';
-import { useAccountForm } from './SignIn/useAccountForm';
-import { VerifyEmailSheet } from './SignIn/VerifyEmailSheet';
 
 /** Params: `email`, as far as it was typed on the sign-in screen. */
 export function SignUpScreen({ route }) {

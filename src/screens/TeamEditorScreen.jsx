@@ -7,14 +7,14 @@ import { CardRow } from '../components/CardRow';
 import { EditorSheet } from '../components/form/EditorSheet';
 import { TextField } from '../components/form/TextField';
 import { useEditorForm } from '../components/form/useEditorForm';
+import { ManagedTeamSheet } from '../components/team/ManagedTeamSheet';
 import { teamFormSchema } from '../domain/forms/teamForms.js';
 import { pickChangedFields } from '../domain/rowChanges.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
 import { useTeamActions } from '../hooks/useTeamActions';
 import { openWorkspace } from '../navigation/openWorkspace';
 import { TEAM_COLOR_OPTIONS } from '../theme';
-import { ColourField } from './Teams/ColourField';
-import { ManagedTeamSheet } from './Teams/ManagedTeamSheet';
+import { ColourField } from './TeamEditor/ColourField';
 
 const NEW_TEAM = { name: '', colour: TEAM_COLOR_OPTIONS.orange };
 

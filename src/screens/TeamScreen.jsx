@@ -8,13 +8,13 @@ import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { BackHeader } from '../components/ScreenHeader';
+import { MemberList } from '../components/team/MemberList';
+import { MissingTeamScreen } from '../components/team/MissingTeamScreen';
+import { useTeamExit } from '../components/team/useTeamExit';
 import { TeamLabel } from '../components/TeamDot';
 import { useTeam } from '../hooks/useTeam';
 import { openWorkspace } from '../navigation/openWorkspace';
 import { spacing } from '../theme';
-import { MemberList } from './Teams/MemberList';
-import { MissingTeamScreen } from './Teams/MissingTeamScreen';
-import { useTeamExit } from './Teams/useTeamExit';
 
 /** A crew member's read-only view of a team. Params: `teamId`. */
 export function TeamScreen({ navigation, route }) {
@@ -49,7 +49,7 @@ export function TeamScreen({ navigation, route }) {
           icon={ShieldCheck}
           title={t('teams.view.whatTeamsSee')}
           subtitle={t('teams.view.whatTeamsSeeHint')}
-          onPress={() => navigation.navigate('WhatTeamsSee')}
+          onPress={() => navigation.navigate('SharedAvailability')}
         />
       </ListGroup>
     </View>

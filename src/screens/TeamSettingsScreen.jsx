@@ -8,14 +8,14 @@ import { ListRow } from '../components/ListRow';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { BackHeader } from '../components/ScreenHeader';
+import { MissingTeamScreen } from '../components/team/MissingTeamScreen';
+import { useTeamExit } from '../components/team/useTeamExit';
 import { isLastManager } from '../domain/members.js';
 import { useTeam } from '../hooks/useTeam';
 import { useTeamEvents } from '../hooks/useTeamEvents';
 import { openWorkspace } from '../navigation/openWorkspace';
 import { useColors } from '../theme';
-import { MissingTeamScreen } from './Teams/MissingTeamScreen';
-import { useTeamExit } from './Teams/useTeamExit';
-import { TeamHero } from './Workspace/TeamHero';
+import { TeamHero } from './TeamSettings/TeamHero';
 
 /** Params: `teamId`. */
 export function TeamSettingsScreen({ navigation, route }) {

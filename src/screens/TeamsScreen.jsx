@@ -8,13 +8,13 @@ import { TitleHeader } from '../components/ScreenHeader';
 import { SectionHeading } from '../components/SectionHeading';
 import { SyncBanner } from '../components/SyncBanner';
 import { SyncRefreshControl } from '../components/SyncRefreshControl';
+import { InviteCard } from '../components/team/InviteCard';
 import { useEvents } from '../hooks/useEvents';
 import { useInvites } from '../hooks/useInvites';
 import { useSyncStatus } from '../hooks/useSyncStatus';
 import { useTeams } from '../hooks/useTeams';
 import { useToday } from '../hooks/useToday';
 import { spacing } from '../theme';
-import { InviteCard } from './Teams/InviteCard';
 import { TeamCard } from './Teams/TeamCard';
 
 export function TeamsScreen({ navigation }) {

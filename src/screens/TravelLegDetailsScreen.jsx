@@ -2,14 +2,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
+import { DetailRow, DetailSheet } from '../components/DetailSheet';
 import { ListGroup } from '../components/ListGroup';
 import { MissingSheet } from '../components/MissingContent';
 import { Notice } from '../components/Notice';
 import { formatDateTime, formatDuration } from '../domain/dateFormat.js';
 import { formatOffset, getMinutesBetween, getZoneCity } from '../domain/time.js';
+import { useEventRow } from '../hooks/useEventRow';
 import { getLegTitle } from '../i18n/rowTitles';
-import { DetailRow, DetailSheet } from './EventDetail/DetailSheet';
-import { useEventRow } from './EventDetail/useEventRow';
 
 /** A leg that is attached to an event. Params: `eventId`, `legId`. */
 export function TravelLegDetailsScreen({ navigation, route }) {

@@ -8,11 +8,11 @@ import { EditorSheet } from '../components/form/EditorSheet';
 import { TextField } from '../components/form/TextField';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { MissingSheet } from '../components/MissingContent';
+import { ManagedTeamSheet } from '../components/team/ManagedTeamSheet';
 import { vehicleFormSchema } from '../domain/forms/teamForms.js';
 import { createVehicleChange, getVehicleValues } from '../domain/vehicles.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
 import { useTeamEvents } from '../hooks/useTeamEvents';
-import { ManagedTeamSheet } from './Teams/ManagedTeamSheet';
 import { DriverField } from './VehicleEditor/DriverField';
 import { EventsField } from './VehicleEditor/EventsField';
 

@@ -2,14 +2,14 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
+import { AddressRow, DetailRow, DetailSheet } from '../components/DetailSheet';
 import { ListGroup } from '../components/ListGroup';
 import { MissingSheet } from '../components/MissingContent';
 import { useOpenMap } from '../components/useOpenMap';
 import { formatOffset, getZoneCity } from '../domain/time.js';
+import { useEventRow } from '../hooks/useEventRow';
 import { useServices } from '../hooks/useServices';
 import { radii } from '../theme';
-import { AddressRow, DetailRow, DetailSheet } from './EventDetail/DetailSheet';
-import { useEventRow } from './EventDetail/useEventRow';
 
 /** The venue's pin, address and zone. Params: `eventId`. */
 export function VenueDetailsScreen({ route }) {

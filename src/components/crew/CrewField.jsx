@@ -4,11 +4,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { listEventCrew } from '../../domain/eventCrew.js';
 import { listCurrentMembers } from '../../domain/members.js';
+import { formatMemberNames } from '../../i18n/memberNames';
 import { Button } from '../Button';
 import { PickerField } from '../form/PickerField';
 import { ModalSheet } from '../Sheet';
 import { CrewChecklist } from './CrewChecklist';
-import { formatMemberNames } from './formatMemberNames';
 
 /**
  * Binds the form value `name`, an array of membership ids. The event's crew are listed first. The

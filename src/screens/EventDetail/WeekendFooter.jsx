@@ -3,10 +3,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { formatMemberNames } from '../../components/crew/formatMemberNames';
 import { ICON_BY_VEHICLE_KIND } from '../../components/entityIcons';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { formatMemberNames } from '../../i18n/memberNames';
 import { spacing } from '../../theme';
 
 /** What holds for the whole weekend: the venue, the user's own travel, and the team's vehicles. */

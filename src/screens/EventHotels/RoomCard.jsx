@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, QueuedBadge } from '../../components/Badge';
 import { CardRow } from '../../components/CardRow';
-import { formatAbsentCrew, formatMemberNames } from '../../components/crew/formatMemberNames';
 import { formatDateRange } from '../../domain/dateFormat.js';
+import { formatAbsentCrew, formatMemberNames } from '../../i18n/memberNames';
 
 /** A room, headed by its guests; in a personal event, by its dates. */
 export function RoomCard({ room, eventDetail, onPress }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { formatAbsentCrew, formatMemberNames } from '../../components/crew/formatMemberNames';
 import { TimedCard } from '../../components/TimedCard';
 import { formatDuration } from '../../domain/dateFormat.js';
 import { getMinutesBetween } from '../../domain/time.js';
 import { formatTabTime } from '../../domain/timeline.js';
+import { formatAbsentCrew, formatMemberNames } from '../../i18n/memberNames';
 import { getItemTitle } from '../../i18n/rowTitles';
 
 /** A `TimelineItem` on the tab of `date`, in track time. */

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { formatAbsentCrew, formatMemberNames } from '../../components/crew/formatMemberNames';
 import { ICON_BY_TRAVEL_MODE } from '../../components/entityIcons';
 import { TimedCard } from '../../components/TimedCard';
 import { formatDuration } from '../../domain/dateFormat.js';
 import { getMinutesBetween } from '../../domain/time.js';
 import { formatTabTime } from '../../domain/timeline.js';
+import { formatAbsentCrew, formatMemberNames } from '../../i18n/memberNames';
 import { getLegTitle } from '../../i18n/rowTitles';
 
 /** The legs of everyone on one journey. Each end shows in its own zone. */

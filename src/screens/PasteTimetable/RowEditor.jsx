@@ -3,12 +3,12 @@ import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useEditorForm } from '../../components/form/useEditorForm';
+import { ItemFields } from '../../components/item/ItemFields';
 import { Notice } from '../../components/Notice';
 import { ModalSheet } from '../../components/Sheet';
 import { createItemOnDate } from '../../domain/forms/itemDefaults.js';
 import { createItemFormSchema, getItemFields, getItemValues } from '../../domain/forms/itemForm.js';
 import { guessSessionKind } from '../../domain/timetable/sessionKind.js';
-import { ItemFields } from '../ItemEditor/ItemFields';
 
 /** A listed line becomes a session after the last one of its day, with what could be read. */
 function createLineSession({ title, date, reason }, rows, event) {

@@ -28,7 +28,7 @@ export function MonthTotals({ totals }) {
       </View>
       <Touchable
         accessibilityHint={t('planner.shared.title')}
-        onPress={() => navigation.navigate('WhatTeamsSee')}
+        onPress={() => navigation.navigate('SharedAvailability')}
         style={styles.privacyNote}
       >
         <Icon source={Lock} color="textMuted" size={14} />

@@ -19,7 +19,7 @@ export function DataSettings() {
       <ListRow
         icon={ShieldCheck}
         title={t('settings.data.whatTeamsSee')}
-        onPress={() => navigation.navigate('WhatTeamsSee')}
+        onPress={() => navigation.navigate('SharedAvailability')}
       />
       <ExportRow />
       <ListRow

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../components/Chip';
 import { CrewField } from '../../components/crew/CrewField';
-import { formatMemberNames } from '../../components/crew/formatMemberNames';
 import { setFormValues } from '../../components/form/setFormValues';
 import { useEditorForm } from '../../components/form/useEditorForm';
 import { MissingSheet } from '../../components/MissingContent';
@@ -20,6 +19,7 @@ import {
 } from '../../domain/forms/travelLegForm.js';
 import { createBookingChanges, listJourneyLegs } from '../../domain/teamBookings.js';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
+import { formatMemberNames } from '../../i18n/memberNames';
 import { getLegTitle } from '../../i18n/rowTitles';
 import { LegFields } from './LegFields';
 import { LegSheet } from './LegSheet';

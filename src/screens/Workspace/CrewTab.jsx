@@ -3,7 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { MemberList } from '../Teams/MemberList';
+import { MemberList } from '../../components/team/MemberList';
 
 export function CrewTab({ teamDetail, onAdd }) {
   const { t } = useTranslation();

@@ -12,11 +12,11 @@ import { EventCard } from '../../components/EventCard';
 import { useListContentStyle } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { EmptyTab } from '../../components/team/EmptyTab';
 import { Text } from '../../components/Text';
 import { getMonth } from '../../domain/calendarDate.js';
 import { formatDate } from '../../domain/dateFormat.js';
 import { spacing } from '../../theme';
-import { EmptyTab } from './EmptyTab';
 
 /** Puts a `{ id: month, eventCount }` heading before each month's events. */
 function buildListItems(events) {

@@ -10,11 +10,11 @@ import { Icon } from '../../components/Icon';
 import { useListContentStyle } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { EmptyTab } from '../../components/team/EmptyTab';
 import { formatDateRange } from '../../domain/dateFormat.js';
 import { getMemberName } from '../../domain/members.js';
 import { findVehicleOverlap, selectEvents } from '../../domain/vehicles.js';
 import { radii, spacing, useTeamColors } from '../../theme';
-import { EmptyTab } from './EmptyTab';
 
 function buildListItems(vehicles) {
   return Object.keys(ICON_BY_VEHICLE_KIND).flatMap(kind => {

@@ -1,10 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip';
-import { setFormValues } from '../../components/form/setFormValues';
-import { WallTimeField } from '../../components/form/WallTimeField';
-import { Text } from '../../components/Text';
 import { isDateInRange } from '../../domain/calendarDate.js';
 import { formatDateRange, formatDuration } from '../../domain/dateFormat.js';
 import {
@@ -14,6 +10,10 @@ import {
 } from '../../domain/forms/itemDefaults.js';
 import { getWallTimeValues } from '../../domain/forms/wallTime.js';
 import { spacing } from '../../theme';
+import { Chip, ChipRow } from '../Chip';
+import { setFormValues } from '../form/setFormValues';
+import { WallTimeField } from '../form/WallTimeField';
+import { Text } from '../Text';
 
 const DURATIONS_MINUTES = [15, 30, 45, 60, 90, 120, 180, 240, 360, 480, 720, 1440];
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../components/Confirmation';
-import { showToast } from '../../components/Toast';
 import { useTeamActions } from '../../hooks/useTeamActions';
+import { useConfirm } from '../Confirmation';
+import { showToast } from '../Toast';
 import { useTeamRequest } from './useTeamRequest';
 
 /** Leaving and deleting a team: each asks first and, once done, returns to the list of teams. */

@@ -2,13 +2,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useListContentStyle } from '../../components/Screen';
-import { SearchInput } from '../../components/SearchInput';
-import { SectionHeading } from '../../components/SectionHeading';
-import { SyncRefreshControl } from '../../components/SyncRefreshControl';
-import { Text } from '../../components/Text';
 import { MIN_SEARCHABLE_COUNT, searchMembers, sortMembers } from '../../domain/members.js';
 import { spacing } from '../../theme';
+import { useListContentStyle } from '../Screen';
+import { SearchInput } from '../SearchInput';
+import { SectionHeading } from '../SectionHeading';
+import { SyncRefreshControl } from '../SyncRefreshControl';
+import { Text } from '../Text';
 import { MemberRow } from './MemberRow';
 
 const STATUSES = ['active', 'invited', 'declined'];

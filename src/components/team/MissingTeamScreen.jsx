@@ -1,6 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { MissingScreen } from '../../components/MissingContent';
+import { MissingScreen } from '../MissingContent';
 
 /** `reason` is `removed` when the team is gone from the device, or `demoted`. */
 export function MissingTeamScreen({ reason }) {

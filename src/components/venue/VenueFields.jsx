@@ -2,15 +2,15 @@ import History from 'lucide-react-native/icons/history';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip';
-import { setFormValues } from '../../components/form/setFormValues';
-import { TextField } from '../../components/form/TextField';
-import { TimeZoneField } from '../../components/form/TimeZoneField';
 import { getVenueValues } from '../../domain/forms/eventForm.js';
 import { getZoneCity } from '../../domain/time.js';
 import { suggestVenues } from '../../domain/venues.js';
 import { useEvents } from '../../hooks/useEvents';
 import { useProfile } from '../../hooks/useProfile';
+import { Chip, ChipRow } from '../Chip';
+import { setFormValues } from '../form/setFormValues';
+import { TextField } from '../form/TextField';
+import { TimeZoneField } from '../form/TimeZoneField';
 import { PinField } from './PinField';
 
 /** The venue's name, zone, address and pin. `children` follow the zone. */

@@ -1,10 +1,10 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip';
-import { TextField } from '../../components/form/TextField';
 import { groupByJobTitle } from '../../domain/eventCrew.js';
 import { spacing } from '../../theme';
+import { Chip, ChipRow } from '../Chip';
+import { TextField } from '../form/TextField';
 
 const MAX_SUGGESTION_COUNT = 10;
 

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
-import { Notice } from '../../components/Notice';
-import { ModalSheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { typography } from '../../theme';
+import { Button } from '../Button';
+import { TextField } from '../form/TextField';
+import { Notice } from '../Notice';
+import { ModalSheet } from '../Sheet';
+import { Text } from '../Text';
 
 /**
  * Asks for a mailed code. `accountForm` is a result of `useAccountForm` with a `code` value, and

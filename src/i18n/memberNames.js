@@ -1,5 +1,5 @@
-import { getMemberName } from '../../domain/members.js';
-import { i18n } from '../../i18n/i18n.js';
+import { getMemberName } from '../domain/members.js';
+import { i18n } from './i18n.js';
 
 const DEFAULT_MAX_NAME_COUNT = 3;
 

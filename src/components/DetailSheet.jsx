@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { useOpenMap } from '../../components/useOpenMap';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useOpenMap } from './useOpenMap';
 
 /** A sheet route that shows one row in full. */
 export function DetailSheet(sheetProps) {

@@ -1,4 +1,4 @@
-import { useEventDetail } from '../../hooks/useEventDetail';
+import { useEventDetail } from './useEventDetail';
 
 /** An event's `detail` and the `row` that `findRow` picks from it, for a details sheet. */
 export function useEventRow(eventId, findRow) {

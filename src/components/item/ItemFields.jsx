@@ -1,10 +1,10 @@
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CrewField } from '../../components/crew/CrewField';
-import { SwitchField } from '../../components/form/SwitchField';
-import { TextField } from '../../components/form/TextField';
 import { formatDate } from '../../domain/dateFormat.js';
 import { ROWS_KEY_BY_ENTITY } from '../../domain/timeline.js';
+import { CrewField } from '../crew/CrewField';
+import { SwitchField } from '../form/SwitchField';
+import { TextField } from '../form/TextField';
 import { ItemTimeFields } from './ItemTimeFields';
 import { MealKindField, SessionKindField } from './KindFields';
 import { SuggestingTextField } from './SuggestingTextField';

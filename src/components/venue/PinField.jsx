@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { TextField } from '../../components/form/TextField';
-import { IconButton } from '../../components/IconButton';
-import { ModalSheet } from '../../components/Sheet';
 import { formatCoordinates, parseCoordinates } from '../../domain/coordinates.js';
 import { useServices } from '../../hooks/useServices';
 import { radii, spacing } from '../../theme';
+import { Button } from '../Button';
+import { TextField } from '../form/TextField';
+import { IconButton } from '../IconButton';
+import { ModalSheet } from '../Sheet';
 
 /** The venue's pin, typed or pasted into the form value `pinText`, or tapped on a map. */
 export function PinField() {

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../components/Avatar';
-import { Badge, QueuedBadge } from '../../components/Badge';
-import { ListRow } from '../../components/ListRow';
 import { getMemberName } from '../../domain/members.js';
 import { spacing } from '../../theme';
+import { Avatar } from '../Avatar';
+import { Badge, QueuedBadge } from '../Badge';
+import { ListRow } from '../ListRow';
 
 export function MemberRow({ member, isOwn, onPress }) {
   const { t } = useTranslation();

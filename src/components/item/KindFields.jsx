@@ -8,10 +8,10 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import { useEffect, useRef } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField } from '../../components/form/ChoiceField';
-import { setFormValues } from '../../components/form/setFormValues';
 import { DEFAULT_TIME_BY_MEAL_KIND } from '../../domain/forms/itemDefaults.js';
 import { guessSessionKind } from '../../domain/timetable/sessionKind.js';
+import { ChoiceField } from '../form/ChoiceField';
+import { setFormValues } from '../form/setFormValues';
 
 const ICON_BY_SESSION_KIND = { practice: Gauge, qualifying: Timer, race: Flag, other: Ellipsis };
 const ICON_BY_MEAL_KIND = { breakfast: Coffee, lunch: Sandwich, dinner: Utensils };

@@ -1,9 +1,9 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip';
-import { setFormValues } from '../../components/form/setFormValues';
-import { TextField } from '../../components/form/TextField';
 import { normalizeSearchText } from '../../domain/text.js';
+import { Chip, ChipRow } from '../Chip';
+import { setFormValues } from '../form/setFormValues';
+import { TextField } from '../form/TextField';
 
 const MAX_SUGGESTION_COUNT = 10;
 

@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CodeSheet } from '../../components/account/CodeSheet';
+import { NewPasswordField } from '../../components/account/CredentialFields';
+import { useAccountForm } from '../../components/account/useAccountForm';
 import { newPasswordFormSchema } from '../../domain/forms/accountForms.js';
 import { useAuthActions } from '../../hooks/useAuthActions';
-import { CodeSheet } from './CodeSheet';
-import { NewPasswordField } from './CredentialFields';
-import { useAccountForm } from './useAccountForm';
 
 /** Sets a new password with the code that was mailed to `email`, and signs in with it. */
 export function NewPasswordSheet({ email, onSignedIn, onClose }) {

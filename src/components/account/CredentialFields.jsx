@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { PasswordField, TextField } from '../../components/form/TextField';
 import { MIN_PASSWORD_LENGTH } from '../../domain/forms/accountForms.js';
+import { PasswordField, TextField } from '../form/TextField';
 
 export function EmailField(fieldProps) {
   const { t } = useTranslation();

@@ -5,9 +5,9 @@ import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { useTeamRequest } from '../../components/team/useTeamRequest';
 import { useOutbox } from '../../hooks/useOutbox';
 import { useTeamActions } from '../../hooks/useTeamActions';
-import { useTeamRequest } from './useTeamRequest';
 
 /** Where an unanswered invite stands, with the button that mails it again. */
 export function InviteStatus({ member }) {

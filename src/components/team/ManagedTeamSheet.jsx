@@ -1,5 +1,5 @@
-import { MissingSheet } from '../../components/MissingContent';
 import { useTeam } from '../../hooks/useTeam';
+import { MissingSheet } from '../MissingContent';
 
 /** Renders a manager's sheet with the team's detail, or explains that it is no longer theirs. */
 export function ManagedTeamSheet({ teamId, children }) {

@@ -1,15 +1,15 @@
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/Confirmation';
-import { HeroPanel } from '../../components/HeroPanel';
-import { Icon } from '../../components/Icon';
-import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
-import { showToast } from '../../components/Toast';
 import { useTeamActions } from '../../hooks/useTeamActions';
 import { spacing, useIsLargeText } from '../../theme';
+import { Button } from '../Button';
+import { useConfirm } from '../Confirmation';
+import { HeroPanel } from '../HeroPanel';
+import { Icon } from '../Icon';
+import { Notice } from '../Notice';
+import { Text } from '../Text';
+import { showToast } from '../Toast';
 import { useTeamRequest } from './useTeamRequest';
 
 export function InviteCard({ invite, onAccepted }) {

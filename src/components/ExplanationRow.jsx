@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { spacing } from '../../theme';
+import { spacing } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 /** A heading and a short paragraph in a `ListGroup`. */
 export function ExplanationRow({ icon, title, text }) {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useSubmitError } from '../../components/form/useSubmitError';
 import { getIssueMessage } from '../../i18n/messages';
+import { useSubmitError } from '../form/useSubmitError';
 
 /**
  * A form that calls the server. Unlike an editor it validates on submit, so that a half-typed

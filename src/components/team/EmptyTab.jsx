@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ContentScrollView } from '../../components/ContentScrollView';
-import { EmptyState } from '../../components/EmptyState';
-import { SyncRefreshControl } from '../../components/SyncRefreshControl';
+import { Button } from '../Button';
+import { ContentScrollView } from '../ContentScrollView';
+import { EmptyState } from '../EmptyState';
+import { SyncRefreshControl } from '../SyncRefreshControl';
 
 /** The empty state of the workspace tab named `tab`. */
 export function EmptyTab({ tab, icon, onAdd }) {
