@@ -39,6 +39,26 @@ export async function listEvents(execute, { userId }) {
     .filter(event => !event.teamId || ownMemberships.has(event.teamId));
 }
 
+async function getTimetable(execute, eventId) {
+  const scopeKey = getEventScopeKey(eventId);
+  const listRows = entity =>
+    selectScopeRows(execute, { scopeKey, entity, order: "data ->> 'startsAt'" });
+  return {
+    sessions: await listRows('session'),
+    scheduleItems: await listRows('scheduleItem'),
+    meals: await listRows('meal'),
+  };
+}
+
+/** Unlike `getEventDetail`, reads no members. `events` are rows of `listEvents`. */
+export async function listEventTimetables(execute, { events }) {
+  const timetables = [];
+  for (const event of events) {
+    timetables.push({ event, team: event.team, ...(await getTimetable(execute, event.id)) });
+  }
+  return timetables;
+}
+
 export async function getEventDetail(execute, { userId, eventId }) {
   const event = await selectRow(execute, 'event', eventId);
   const teamDetail = event?.teamId
@@ -56,9 +76,7 @@ export async function getEventDetail(execute, { userId, eventId }) {
     event,
     canEdit: canEditEvent(event, teamDetail.membership),
     assignments: assignments.filter(({ membershipId }) => membershipIds.has(membershipId)),
-    sessions: await listRows('session', "data ->> 'startsAt'"),
-    scheduleItems: await listRows('scheduleItem', "data ->> 'startsAt'"),
-    meals: await listRows('meal', "data ->> 'startsAt'"),
+    ...(await getTimetable(execute, eventId)),
     hotels: await listRows('hotel', "data ->> 'checkIn', data ->> 'name', data ->> 'note'"),
     travelLegs: await selectRows(
       execute,

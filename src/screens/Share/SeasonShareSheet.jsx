@@ -9,7 +9,7 @@ import { selectSeasonContent } from '../../domain/calendarExport.js';
 import { useBlocks } from '../../hooks/useBlocks';
 import { useDateClock } from '../../hooks/useDateClock';
 import { useEvents } from '../../hooks/useEvents';
-import { useReadEventDetails } from '../../hooks/useReadEventDetails';
+import { useReadTimetables } from '../../hooks/useReadTimetables';
 import { useServices } from '../../hooks/useServices';
 import { useTravelLegs } from '../../hooks/useTravelLegs';
 import { CalendarOptions } from './CalendarOptions';
@@ -22,7 +22,7 @@ export function SeasonShareSheet() {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const clock = useDateClock();
-  const readEventDetails = useReadEventDetails();
+  const readTimetables = useReadTimetables();
   const allRows = {
     events: useEvents().data,
     travelLegs: useTravelLegs().data,
@@ -58,7 +58,7 @@ export function SeasonShareSheet() {
 
   const shareCalendar = async () => {
     const eventDetails = parts.hasTimetables
-      ? await readEventDetails(events.map(event => event.id))
+      ? await readTimetables(events)
       : events.map(event => ({ event, team: event.team }));
     await sharing.shareFile(
       getCalendarAttachment(t('timetable.share.seasonFileName'), { eventDetails, ...personalRows }),
