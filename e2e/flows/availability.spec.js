@@ -1,10 +1,10 @@
 import { buildCreate } from '../../dev/api/changes.mjs';
+import { pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import {
   createTeamWithMember,
   dumpDeviceDatabase,
   openWorkspace,
-  pressSheetButton,
   TEAM_NAME,
 } from '../support/workspace';
 

@@ -1,13 +1,14 @@
 import {
   fillField,
   getSheet,
-  openOverviewFromSeason,
   pickTimeZone,
+  pickValue,
   pressButton,
+  pressSheetButton,
   saveSheet,
-} from '../support/eventPlanning';
+} from '../support/controls';
+import { openOverviewFromSeason } from '../support/eventPlanning';
 import { expect, test } from '../support/fixtures';
-import { pickValue } from '../support/planner';
 
 const NOW = '2027-04-27T08:00:00.000Z';
 const EVENT_NAME = '6 Hours of Spa';
@@ -114,7 +115,7 @@ test('an event is unpublished, published, cancelled, restored and deleted', asyn
   const expectStatus = status => pollRows(manager, event, 'events').toMatchObject([{ status }]);
   const confirmAction = async label => {
     await pressButton(page, label);
-    await pressButton(page.getByRole('dialog').last(), label);
+    await pressSheetButton(page, label);
   };
 
   await confirmAction('Unpublish');

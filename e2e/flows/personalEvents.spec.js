@@ -1,7 +1,8 @@
-import { fillField, pressButton, saveSheet, submitNewEvent } from '../support/eventPlanning';
+import { fillField, pickValue, pressButton, saveSheet } from '../support/controls';
+import { submitNewEvent } from '../support/eventPlanning';
 import { expect, test } from '../support/fixtures';
 import { getSeasonRow } from '../support/locators';
-import { fillLeg, pickValue } from '../support/planner';
+import { fillLeg } from '../support/planner';
 
 const NOW = '2027-04-27T08:00:00.000Z';
 const WEEKENDS = [

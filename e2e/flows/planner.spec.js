@@ -1,6 +1,7 @@
+import { getPickerField, pickValue, pressSheetButton } from '../support/controls';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
-import { getDayCell, getPickerField, openPlanner, pickValue } from '../support/planner';
-import { createTeamWithMember, pressSheetButton, TEAM_NAME } from '../support/workspace';
+import { getDayCell, openPlanner } from '../support/planner';
+import { createTeamWithMember, TEAM_NAME } from '../support/workspace';
 
 async function listServerBlocks(account) {
   return (await account.pullScope('user')).personalBlocks;

@@ -1,8 +1,15 @@
-import { fillField, pressButton, saveSheet, submitNewEvent } from '../support/eventPlanning';
+import {
+  fillField,
+  getPickerField,
+  pressButton,
+  pressSheetButton,
+  saveSheet,
+} from '../support/controls';
+import { submitNewEvent } from '../support/eventPlanning';
 import { expect, test } from '../support/fixtures';
 import { getSeasonRow, getTimelineRows } from '../support/locators';
-import { fillLeg, getPickerField } from '../support/planner';
-import { openTeamsTab, pressSheetButton, TEAM_NAME } from '../support/workspace';
+import { fillLeg } from '../support/planner';
+import { openTeamsTab, TEAM_NAME } from '../support/workspace';
 
 const NOW = '2027-04-27T08:00:00.000Z';
 const EVENT_NAME = 'Endurance Cup';

@@ -1,3 +1,4 @@
+import { pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getSeasonRow } from '../support/locators';
 import {
@@ -5,7 +6,6 @@ import {
   dumpDeviceDatabase,
   openTeamsTab,
   openWorkspace,
-  pressSheetButton,
   TEAM_NAME,
 } from '../support/workspace';
 

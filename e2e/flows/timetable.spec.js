@@ -1,6 +1,7 @@
+import { openOverviewFromSeason } from '../support/eventPlanning';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
-import { getSeasonRow } from '../support/locators';
-import { openEventOverview, previewTimetable, WEEKEND_TIMETABLE } from '../support/timetable';
+import { previewTimetable, WEEKEND_TIMETABLE } from '../support/timetable';
+import { openWeekend } from '../support/weekend';
 import { createTeamWithMember } from '../support/workspace';
 
 const EVENT_NAME = '6 Hours of Spa';
@@ -10,12 +11,6 @@ async function createEmptyEvent(createAccount) {
   const event = await manager.createTeamEvent(team, {}, [membership]);
   const pullRows = () => member.pullScope(`event:${event.id}`);
   return { manager, member, membership, event, pullRows };
-}
-
-async function openWeekend(openPhone, account) {
-  const phone = await openPhone(account, { now: DEMO_NOW });
-  await getSeasonRow(phone.page, EVENT_NAME).click();
-  return phone;
 }
 
 /** Counts the presses that reach the page, so that no step of a flow can go uncounted. */
@@ -88,7 +83,7 @@ test('a revision pasted offline updates the same sessions', async ({
   const session = await manager.create('session', { eventId: event.id });
   const phone = await openPhone(manager, { now: DEMO_NOW });
   const { page } = phone;
-  await openEventOverview(page, EVENT_NAME);
+  await openOverviewFromSeason(page, EVENT_NAME);
   await phone.waitUntilFirstSynced();
   await phone.goOffline();
 
@@ -123,7 +118,7 @@ test('a duplicate is a draft with the same wall times', async ({
   });
   const phone = await openPhone(manager, { now: DEMO_NOW });
   const { page } = phone;
-  await openEventOverview(page, EVENT_NAME);
+  await openOverviewFromSeason(page, EVENT_NAME);
 
   await getButton(page, 'Duplicate event').click();
   await getButton(page, /^Start date/).click();

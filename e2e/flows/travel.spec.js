@@ -1,12 +1,8 @@
+import { getPickerField, pickValue, pressSheetButton } from '../support/controls';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
 import { getSeasonRow } from '../support/locators';
-import { fillLeg, getPickerField, openPlanner, pickValue } from '../support/planner';
-import {
-  createTeamWithMember,
-  openWorkspace,
-  pressSheetButton,
-  TEAM_NAME,
-} from '../support/workspace';
+import { fillLeg, openPlanner } from '../support/planner';
+import { createTeamWithMember, openWorkspace, TEAM_NAME } from '../support/workspace';
 
 const BEFORE_SPA = '2027-05-01T08:00:00.000Z';
 

@@ -1,5 +1,6 @@
 import { DEMO_NOW, expect, test } from '../support/fixtures';
 import { getSeasonRow, getTimelineRows, listTextsInVisualOrder } from '../support/locators';
+import { openWeekend } from '../support/weekend';
 
 /** Saturday at Spa, which is two hours ahead of `utcTime`. */
 const getSaturdayInstant = utcTime => `2027-05-08T${utcTime}:00.000Z`;
@@ -26,12 +27,6 @@ async function createWeekend(createAccount) {
   await manager.create('meal', { eventId });
   await manager.create('hotel', { eventId, memberIds: [membership.id] });
   return { manager, crew, event, qualifying };
-}
-
-async function openWeekend(openPhone, account, options) {
-  const phone = await openPhone(account, { now: DEMO_NOW, ...options });
-  await getSeasonRow(phone.page, '6 Hours of Spa').click();
-  return phone;
 }
 
 test('acceptance check 7: the weekend merges its items and shows the hotel', async ({

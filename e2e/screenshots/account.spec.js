@@ -1,9 +1,8 @@
 import { createUniqueEmail } from '../../dev/api/account.mjs';
 import { TEST_PASSWORD } from '../../dev/testLogins.mjs';
 import { openSetting, signInWithForm, submitAccountDeletion } from '../support/accountSteps';
+import { pressButton } from '../support/controls';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
-
-const tapButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test('sign in and reset the password', async ({ demo, openPhone }) => {
   const phone = await openPhone(null);
@@ -16,14 +15,14 @@ test('sign in and reset the password', async ({ demo, openPhone }) => {
   await phone.capture('sign-in-wrong-password');
 
   await phone.goOffline();
-  await tapButton(page, 'Sign in');
+  await pressButton(page, 'Sign in');
   await expect(page.getByText('This needs a connection')).toBeVisible();
   await phone.capture('sign-in-offline');
   await phone.goOnline();
 
-  await tapButton(page, 'Forgot your password?');
+  await pressButton(page, 'Forgot your password?');
   await phone.capture('reset-password');
-  await tapButton(page, 'Send code');
+  await pressButton(page, 'Send code');
   await expect(page.getByText('Enter your code')).toBeVisible();
   await phone.capture('reset-password-code', { isDense: true });
 });
@@ -31,17 +30,17 @@ test('sign in and reset the password', async ({ demo, openPhone }) => {
 test('sign up', async ({ openPhone }) => {
   const phone = await openPhone(null);
   const { page } = phone;
-  await tapButton(page, 'Create a free account');
+  await pressButton(page, 'Create a free account');
   await phone.capture('sign-up', { isDense: true });
-  await tapButton(page, 'Create account');
+  await pressButton(page, 'Create account');
   await phone.capture('sign-up-errors');
 
   await page.getByRole('textbox', { name: 'Your name' }).fill('Robin Keller');
   await page.getByRole('textbox', { name: 'E-mail' }).fill(createUniqueEmail());
   await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
-  await tapButton(page, 'Create account');
+  await pressButton(page, 'Create account');
   await page.getByLabel('Six-digit code').fill('48291');
-  await tapButton(page, 'Verify and sign in');
+  await pressButton(page, 'Verify and sign in');
   await phone.capture('sign-up-code');
 });
 
@@ -62,10 +61,10 @@ test('settings', async ({ demo, openPhone }) => {
   ]) {
     await page.getByRole('button', { name: rowName }).click();
     await phone.capture(screenshotName);
-    await tapButton(page, closeLabel);
+    await pressButton(page, closeLabel);
   }
 
-  await tapButton(page, 'Delete account');
+  await pressButton(page, 'Delete account');
   await phone.capture('delete-account', { isDense: true });
   await submitAccountDeletion(page, demo.manager.password);
   await expect(page.getByText('You’re the only manager')).toBeVisible();
@@ -80,7 +79,7 @@ test('changes to send, and signing in again', async ({ createAccount, openPhone 
   const renameUser = async name => {
     await openSetting(page, account.email);
     await page.getByRole('textbox', { name: 'Your name' }).fill(name);
-    await tapButton(page, 'Save');
+    await pressButton(page, 'Save');
     await expect(page.getByText('Queued')).toBeVisible();
   };
   await phone.waitUntilFirstSynced();

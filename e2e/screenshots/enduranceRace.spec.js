@@ -1,7 +1,8 @@
 import { addMinutes, formatTime } from '../../src/domain/time';
-import { fillField, pressButton, saveSheet, submitNewEvent } from '../support/eventPlanning';
+import { fillField, pickValue, pressButton, saveSheet } from '../support/controls';
+import { submitNewEvent } from '../support/eventPlanning';
 import { expect, test } from '../support/fixtures';
-import { fillLeg, pickValue } from '../support/planner';
+import { fillLeg } from '../support/planner';
 import { openWorkspace, TEAM_NAME } from '../support/workspace';
 
 const FIRST_NAMES = ['Ada', 'Ben', 'Chiara', 'Dmitri', 'Elif', 'Femi'];

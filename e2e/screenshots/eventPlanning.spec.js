@@ -1,14 +1,13 @@
 import {
   fillField,
   getSheet,
-  openOverviewFromSeason,
   pickTimeZone,
+  pickValue,
   pressButton,
   saveSheet,
-  submitNewEvent,
-} from '../support/eventPlanning';
+} from '../support/controls';
+import { openOverviewFromSeason, submitNewEvent } from '../support/eventPlanning';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
-import { pickValue } from '../support/planner';
 
 const DENSE = { isDense: true };
 const LONG_TEXT =

@@ -1,7 +1,7 @@
 import { buildCreate } from '../../dev/api/changes.mjs';
+import { pickValue, pressSheetButton } from '../support/controls';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
-import { getDayCell, openPlanner, pickValue, scrollPlanner } from '../support/planner';
-import { pressSheetButton } from '../support/workspace';
+import { getDayCell, openPlanner, scrollPlanner } from '../support/planner';
 
 const LONG_NAME = 'Intercontinental Endurance Challenge presented by Nordlicht Energy';
 

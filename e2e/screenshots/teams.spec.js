@@ -1,11 +1,6 @@
+import { pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import {
-  createTeamWithMember,
-  openTeamsTab,
-  openWorkspace,
-  pressSheetButton,
-  TEAM_NAME,
-} from '../support/workspace';
+import { createTeamWithMember, openTeamsTab, openWorkspace, TEAM_NAME } from '../support/workspace';
 
 const NOW = '2027-04-27T07:41:00.000Z';
 const LONG_NAME =

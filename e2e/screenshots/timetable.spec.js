@@ -1,6 +1,7 @@
+import { openOverviewFromSeason } from '../support/eventPlanning';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
 import { getSeasonRow } from '../support/locators';
-import { openEventOverview, previewTimetable, WEEKEND_TIMETABLE } from '../support/timetable';
+import { previewTimetable, WEEKEND_TIMETABLE } from '../support/timetable';
 
 const EVENT_NAME = '6 Hours of Spa';
 const REVISED_TIMETABLE = [
@@ -17,19 +18,19 @@ const REVISED_TIMETABLE = [
   '09:00-12:00 Rookie test',
 ].join('\n');
 
-function pressButton(page, name) {
+function pressLastButton(page, name) {
   return page.getByRole('button', { name }).last().click();
 }
 
 async function openPaste(openPhone, account) {
   const phone = await openPhone(account, { now: DEMO_NOW });
-  await openEventOverview(phone.page, EVENT_NAME);
-  await pressButton(phone.page, 'Paste a timetable');
+  await openOverviewFromSeason(phone.page, EVENT_NAME);
+  await pressLastButton(phone.page, 'Paste a timetable');
   return phone;
 }
 
 async function replaceText(page, text) {
-  await pressButton(page, 'Edit text');
+  await pressLastButton(page, 'Edit text');
   await previewTimetable(page, text);
 }
 
@@ -46,9 +47,9 @@ test('a first paste', async ({ createAccount, openPhone }) => {
   await phone.capture('paste-preview', { isDense: true });
   await page.getByRole('textbox', { name: /^Keep only/ }).fill('gt3');
   await phone.capture('paste-filtered');
-  await pressButton(page, 'Correct GT3 Free Practice 1');
+  await pressLastButton(page, 'Correct GT3 Free Practice 1');
   await phone.capture('paste-correct-row');
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
 
   await replaceText(page, '09:00 Free practice\n11:00 Qualifying\n14:00 Race');
   await phone.capture('paste-no-day');
@@ -61,7 +62,7 @@ test('a revised paste', async ({ demo, openPhone }) => {
   await previewTimetable(phone.page, REVISED_TIMETABLE);
   await phone.capture('paste-revision', { isDense: true });
   await phone.page.getByRole('checkbox', { name: /^Warm-up/ }).click();
-  await pressButton(phone.page, /read as headings$/);
+  await pressLastButton(phone.page, /read as headings$/);
   await phone.page.mouse.wheel(0, 1000);
   await phone.capture('paste-revision-end');
 });
@@ -72,12 +73,12 @@ test('running late', async ({ demo, openPhone }) => {
   await getSeasonRow(page, EVENT_NAME).click();
   await phone.waitUntilFirstSynced();
   await phone.goOffline();
-  await pressButton(page, /^14:25.*Qualifying/);
-  await pressButton(page, 'Running late?');
-  await pressButton(page, '5 minutes later');
-  await pressButton(page, '5 minutes later');
+  await pressLastButton(page, /^14:25.*Qualifying/);
+  await pressLastButton(page, 'Running late?');
+  await pressLastButton(page, '5 minutes later');
+  await pressLastButton(page, '5 minutes later');
   await phone.capture('shift', { isDense: true });
-  await pressButton(page, /^Move \d items/);
+  await pressLastButton(page, /^Move \d items/);
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await phone.capture('shift-undo');
 });
@@ -85,15 +86,15 @@ test('running late', async ({ demo, openPhone }) => {
 test('duplicate', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.manager, { now: DEMO_NOW });
   const { page } = phone;
-  await openEventOverview(page, EVENT_NAME);
-  await pressButton(page, 'Duplicate event');
+  await openOverviewFromSeason(page, EVENT_NAME);
+  await pressLastButton(page, 'Duplicate event');
   await phone.capture('duplicate', { isDense: true });
-  await pressButton(page, 'Create draft');
+  await pressLastButton(page, 'Create draft');
   await phone.capture('duplicate-errors');
-  await pressButton(page, /^Start date/);
+  await pressLastButton(page, /^Start date/);
   await phone.confirmPicker('2027-11-05');
   await page.getByRole('textbox', { name: /^Venue/ }).fill('Fuji');
-  await pressButton(page, /^Fuji/);
+  await pressLastButton(page, /^Fuji/);
   await page.getByRole('checkbox', { name: /^Crew/ }).click();
   await phone.capture('duplicate-filled');
 });
@@ -102,12 +103,12 @@ test('share', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.freelancer, { now: DEMO_NOW });
   const { page } = phone;
   await phone.waitUntilFirstSynced();
-  await pressButton(page, 'Share season');
+  await pressLastButton(page, 'Share season');
   await expect(page.getByText('In the file')).toBeVisible();
   await phone.capture('share-season', { isDense: true });
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
   await getSeasonRow(page, EVENT_NAME).click();
-  await pressButton(page, /^Share$/);
+  await pressLastButton(page, /^Share$/);
   await phone.capture('share-day-sheet', { isDense: true });
   await page.getByRole('tab', { name: 'Calendar file' }).click();
   await phone.capture('share-calendar');

@@ -1,7 +1,8 @@
+import { getPickerField, pressSheetButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getSeasonRow } from '../support/locators';
-import { fillLeg, getPickerField } from '../support/planner';
-import { openWorkspace, pressSheetButton } from '../support/workspace';
+import { fillLeg } from '../support/planner';
+import { openWorkspace } from '../support/workspace';
 
 const BEFORE_SPA = '2027-05-01T08:00:00.000Z';
 

@@ -1,3 +1,5 @@
+import { fillField, pickValue } from './controls';
+
 export function openPlanner(page) {
   return page.getByRole('tab', { name: 'Planner' }).click();
 }
@@ -7,24 +9,11 @@ export function getDayCell(page, dateText) {
   return page.getByRole('button', { name: new RegExp(`^${dateText}`) });
 }
 
-/** The date, time, zone or selection field labelled `label` in the topmost sheet. */
-export function getPickerField(page, label) {
-  return page
-    .getByRole('dialog')
-    .last()
-    .getByRole('button', { name: new RegExp(`^${label}: `) });
-}
-
-export async function pickValue(phone, label, value) {
-  await getPickerField(phone.page, label).click();
-  await phone.confirmPicker(value);
-}
-
 /** Enters both ends of a leg in its open editor, on the dates that the editor proposes. */
 export async function fillLeg(phone, { from, departTime, to, arriveTime }) {
-  await phone.page.getByRole('textbox', { name: 'From', exact: true }).fill(from);
+  await fillField(phone.page, 'From', from);
   await pickValue(phone, 'Departure time', departTime);
-  await phone.page.getByRole('textbox', { name: 'To', exact: true }).fill(to);
+  await fillField(phone.page, 'To', to);
   await pickValue(phone, 'Arrival time', arriveTime);
 }
 

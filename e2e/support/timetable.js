@@ -1,5 +1,3 @@
-import { getSeasonRow } from './locators';
-
 const SERIES = ['GT3', 'GT4', 'Formula 4', 'Porsche Cup', 'TCR'];
 const ROUNDS_BY_DAY = {
   'Friday 7 May': ['Free Practice 1', 'Free Practice 2', 'Qualifying 1'],
@@ -25,12 +23,6 @@ export const WEEKEND_TIMETABLE = Object.entries(ROUNDS_BY_DAY)
       }),
   ])
   .join('\n');
-
-/** Opens the manager's overview of an event, from Season. */
-export async function openEventOverview(page, eventName) {
-  await getSeasonRow(page, eventName).click();
-  await page.getByRole('button', { name: 'Edit event' }).click();
-}
 
 export async function previewTimetable(page, text) {
   await page.getByRole('textbox', { name: 'Timetable text' }).fill(text);

@@ -20,11 +20,6 @@ export async function openWorkspace(page, teamName, tabLabel = 'Events') {
   await page.getByRole('tab', { name: tabLabel }).click();
 }
 
-/** Presses a button of the topmost sheet. */
-export function pressSheetButton(page, name) {
-  return page.getByRole('dialog').last().getByRole('button', { name, exact: true }).click();
-}
-
 /** Everything that the phone's database holds, as one string. */
 export async function dumpDeviceDatabase(phone) {
   const tables = await phone.querySqlite("SELECT name FROM sqlite_schema WHERE type = 'table'");
