@@ -18,19 +18,17 @@ GRANT SELECT, INSERT, UPDATE (outcome) ON change_records TO gridcall_user;
 
 -- Returns the recorded outcome of a replay. Otherwise records the change, locks
 -- team_ids and returns null. A replay that races the original waits for the
--- user's lock, and its SELECT then sees the committed record.
+-- user's lock, and then finds the committed record.
 CREATE FUNCTION claim_change(change_id uuid, team_ids uuid[]) RETURNS json
 LANGUAGE plpgsql AS $$
-DECLARE
-  first_outcome json;
 BEGIN
   PERFORM pg_advisory_xact_lock(uuid_hash_extended(get_current_user_id(), 0));
-  SELECT outcome INTO first_outcome FROM change_records
-  WHERE user_id = get_current_user_id() AND id = change_id;
-  IF FOUND THEN
-    RETURN first_outcome;
+  INSERT INTO change_records (user_id, id) VALUES (get_current_user_id(), change_id)
+  ON CONFLICT DO NOTHING;
+  IF NOT FOUND THEN
+    RETURN (
+      SELECT outcome FROM change_records WHERE user_id = get_current_user_id() AND id = change_id);
   END IF;
-  INSERT INTO change_records (user_id, id) VALUES (get_current_user_id(), change_id);
   PERFORM lock_teams(team_ids);
   RETURN NULL;
 END
