@@ -1,13 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { createAccount } from '../api/account.mjs';
 import { createMemoryServer } from '../memoryServer/createMemoryServer';
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
 
 const SATURDAY_MORNING = '2027-05-08T06:00:00.000Z';
-
-export async function pressButton(name) {
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
 
 /**
  * Renders Season for an account with one personal event, on that event's Saturday. `rows` are

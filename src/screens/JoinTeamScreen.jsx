@@ -7,6 +7,7 @@ import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
+import { showErrorToast } from '../components/showErrorToast';
 import { InviteCard } from '../components/team/InviteCard';
 import { useTeamRequest } from '../components/team/useTeamRequest';
 import { Text } from '../components/Text';
@@ -33,12 +34,12 @@ export function JoinTeamScreen({ navigation }) {
   };
 
   const handleShare = () =>
-    sendRequest('share', () =>
-      sharing.shareText({
+    sharing
+      .shareText({
         title: t('teams.join.shareTitle'),
         message: t('teams.join.shareMessage', { email }),
-      }),
-    );
+      })
+      .catch(showErrorToast);
 
   const handleCheck = () =>
     sendRequest('check', async () => {

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { userFieldsSchema } from '../api/generated/schemas.js';
 import { EditorSheet } from '../components/form/EditorSheet';
 import { TextField } from '../components/form/TextField';
 import { useEditorForm } from '../components/form/useEditorForm';
+import { pickChangedFields } from '../domain/rowChanges.js';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useSaveChanges } from '../hooks/useSaveChanges';
 
@@ -12,13 +14,13 @@ export function ProfileEditorScreen() {
   const { t } = useTranslation();
   const saveChanges = useSaveChanges();
   const user = useCurrentUser();
-  const form = useEditorForm({
-    schema: profileFormSchema,
-    defaultValues: { displayName: user.displayName },
-  });
+  const [initialValues] = useState({ displayName: user.displayName });
+  const form = useEditorForm({ schema: profileFormSchema, defaultValues: initialValues });
 
-  const handleSave = fields =>
-    saveChanges([{ entity: 'user', operation: 'update', entityId: user.id, fields }]);
+  const handleSave = values => {
+    const fields = pickChangedFields(values, initialValues);
+    return saveChanges([{ entity: 'user', operation: 'update', entityId: user.id, fields }]);
+  };
 
   return (
     <EditorSheet

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { getIssueMessage } from '../../i18n/messages';
 import { useSubmitError } from '../form/useSubmitError';
 
@@ -13,17 +14,15 @@ export function useAccountForm({ schema, defaultValues, fieldByErrorCode, onSubm
     resolver: zodResolver(schema, { error: getIssueMessage }),
   });
   const { errorNotice, catchSubmitError } = useSubmitError(form, fieldByErrorCode);
-  const { isSubmitting } = form.formState;
-  const handleSubmit = form.handleSubmit(values => catchSubmitError(() => onSubmit(values)));
+  const runSingleFlight = useSingleFlight();
+  const handleSubmit = () =>
+    runSingleFlight(form.handleSubmit(values => catchSubmitError(() => onSubmit(values))));
 
   return {
     form,
     errorNotice,
     catchSubmitError,
-    submitButtonProps: { isLoading: isSubmitting, onPress: handleSubmit },
-    lastFieldProps: {
-      returnKeyType: 'go',
-      onSubmitEditing: isSubmitting ? undefined : handleSubmit,
-    },
+    submitButtonProps: { isLoading: form.formState.isSubmitting, onPress: handleSubmit },
+    lastFieldProps: { returnKeyType: 'go', onSubmitEditing: handleSubmit },
   };
 }

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
+import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { Button } from '../Button';
 import { useConfirm } from '../Confirmation';
 import { Sheet } from '../Sheet';
@@ -37,6 +38,7 @@ export function EditorSheet({
   const confirm = useConfirm();
   const { haptics } = useServices();
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const runSingleFlight = useSingleFlight();
   const runWithoutPrompt = useDiscardPrompt(isDirty);
   const { errorNotice, catchSubmitError } = useSubmitError(form, fieldByErrorCode);
   const hasFieldError = Object.keys(errors).length > 0;
@@ -52,13 +54,13 @@ export function EditorSheet({
       }),
     );
 
-  const createSubmitHandler = saveValues =>
-    form.handleSubmit(values => commitEdit(() => saveValues(values)));
+  const createSubmitHandler = saveValues => () =>
+    runSingleFlight(form.handleSubmit(values => commitEdit(() => saveValues(values))));
 
   const handleDelete = async () => {
     const { title, message, confirmLabel = t('common.delete'), onDelete } = deletion;
     if (await confirm({ title, message, confirmLabel, isDestructive: true })) {
-      await commitEdit(onDelete);
+      await runSingleFlight(() => commitEdit(onDelete));
     }
   };
 

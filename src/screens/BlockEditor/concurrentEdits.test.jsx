@@ -1,11 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from '../../../dev/api/account.mjs';
 import { createMemoryServer } from '../../../dev/memoryServer/createMemoryServer';
+import { pressButton } from '../../../dev/testing/pressButton';
 import { renderApp } from '../../../dev/testing/renderApp';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Opens a time-off block, and types a reason without saving it. */
 async function startEditingBlock() {

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton, renderPersonalEvent } from '../../../dev/testing/personalEvent';
+import { renderPersonalEvent } from '../../../dev/testing/personalEvent';
+import { pressButton, pressButtonTwice } from '../../../dev/testing/pressButton';
 
 const TWO_SERIES = 'Saturday\n09:00-09:30 GT3 Practice\n10:00-10:30 GT4 Practice';
 
@@ -35,6 +36,14 @@ it('leaves out an unticked row', async () => {
   fireEvent.press(await screen.findByRole('checkbox', { name: /GT4 Practice/ }));
   await pressButton('Save 1 session');
   await expectSavedSessions(app, [{ title: 'GT3 Practice' }]);
+});
+
+it('saves each session once after a double tap', async () => {
+  await renderPreview(TWO_SERIES);
+  await pressButtonTwice('Save 2 sessions');
+  await screen.findByText('Timetable saved');
+  await waitFor(() => expect(screen.queryByText('Edit text')).toBeNull());
+  expect(screen.getByRole('button', { name: /Track sessions/ })).toHaveTextContent(/2$/);
 });
 
 it('saves a corrected end', async () => {

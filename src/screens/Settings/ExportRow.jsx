@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { showErrorToast } from '../../components/showErrorToast';
 import { useAccountExport } from '../../hooks/useAccountExport';
+import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { useSyncNow } from '../../hooks/useSyncNow';
 
@@ -12,24 +12,18 @@ export function ExportRow() {
   const { sharing } = useServices();
   const syncNow = useSyncNow();
   const exportAccount = useAccountExport();
-  const [isExporting, setIsExporting] = useState(false);
 
-  const handleExport = async () => {
-    setIsExporting(true);
-    try {
-      // The server makes the export, so queued changes have to reach it first.
-      await syncNow();
-      const accountExport = await exportAccount();
-      await sharing.shareFile({
-        fileName: `gridcall-export-${accountExport.exportedAt.slice(0, 10)}.json`,
-        mimeType: 'application/json',
-        content: JSON.stringify(accountExport, null, 2),
-      });
-    } catch (error) {
-      showErrorToast(error);
-    }
-    setIsExporting(false);
+  const shareExport = async () => {
+    // The server makes the export, so queued changes have to reach it first.
+    await syncNow();
+    const accountExport = await exportAccount();
+    await sharing.shareFile({
+      fileName: `gridcall-export-${accountExport.exportedAt.slice(0, 10)}.json`,
+      mimeType: 'application/json',
+      content: JSON.stringify(accountExport, null, 2),
+    });
   };
+  const { isPending: isExporting, mutate } = useAction(() => shareExport().catch(showErrorToast));
 
   return (
     <ListRow
@@ -37,7 +31,7 @@ export function ExportRow() {
       title={t('settings.data.export')}
       value={isExporting ? t('settings.data.exporting') : undefined}
       isDisabled={isExporting}
-      onPress={handleExport}
+      onPress={() => mutate()}
     />
   );
 }

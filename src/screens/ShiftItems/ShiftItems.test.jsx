@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressButton, renderPersonalEvent } from '../../../dev/testing/personalEvent';
+import { renderPersonalEvent } from '../../../dev/testing/personalEvent';
+import { pressButton } from '../../../dev/testing/pressButton';
 
 async function renderShiftSheet() {
   const app = await renderPersonalEvent([['session']]);

@@ -6,9 +6,9 @@ import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { showErrorToast } from '../../components/showErrorToast';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
+import { useImmediateSave } from '../../components/useImmediateSave';
 import { formatDate, formatDuration } from '../../domain/dateFormat.js';
 import { toggleIds } from '../../domain/eventCrew.js';
 import { listDefaultShiftIds, shiftItemTimes } from '../../domain/shiftItemTimes.js';
@@ -26,6 +26,7 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const saveChanges = useSaveChanges();
+  const saveImmediately = useImmediateSave();
   const { haptics } = useServices();
   const [minuteCount, setMinuteCount] = useState(DEFAULT_MINUTES);
   const [checkedIds, setCheckedIds] = useState(() => listDefaultShiftIds(sameDayItems));
@@ -37,11 +38,8 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
   const isSeenByCrew = Boolean(event.teamId) && event.status === 'published';
 
   const undoMove = async undoChanges => {
-    try {
-      await saveChanges(undoChanges);
+    if (await saveImmediately(undoChanges)) {
       showToast({ message: t('timetable.shift.undone') });
-    } catch (error) {
-      showErrorToast(error);
     }
   };
 
