@@ -45,6 +45,9 @@ export async function openDatabase(sqlite, name, migrations = MIGRATIONS) {
   try {
     // Overwrites deleted content, so a removed team's rows do not remain in free pages.
     await execute('PRAGMA secure_delete = ON');
+    // Android 12 and earlier give SQLite no temporary directory, so a large sort or statement
+    // journal would fail with a disk I/O error.
+    await execute('PRAGMA temp_store = MEMORY');
     await applyMigrations(execute, migrations);
   } catch (error) {
     await connection.close();

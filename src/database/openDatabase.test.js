@@ -23,6 +23,12 @@ test('migrates an empty database to the current schema version', async () => {
   ]);
 });
 
+test('keeps temporary data in memory', async () => {
+  const database = await openDatabase(createNodeSqlite(), 'test');
+
+  expect(await select(database, 'PRAGMA temp_store')).toEqual([{ temp_store: 2 }]);
+});
+
 test('applies only the new migrations and keeps the rows', async () => {
   const sqlite = await createSqliteWithNote();
 
