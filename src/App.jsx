@@ -1,5 +1,4 @@
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,11 +7,7 @@ import { ToastHost } from './components/Toast';
 import { ClientProvider } from './hooks/ClientProvider';
 import { i18n } from './i18n/i18n';
 import { RootNavigator } from './navigation/RootNavigator';
-import { ThemeProvider, useScheme } from './theme';
-
-function ThemedStatusBar() {
-  return <StatusBar barStyle={useScheme() === 'dark' ? 'light-content' : 'dark-content'} />;
-}
+import { ThemeProvider } from './theme';
 
 /** `services` holds everything that the app needs from the platform; see docs/architecture.md. */
 export function App({ services }) {
@@ -27,7 +22,6 @@ export function App({ services }) {
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <ThemeProvider>
-              <ThemedStatusBar />
               {/* The inner boundary leaves the client mounted, so queued changes are still sent. */}
               <ErrorBoundary onError={handleError}>
                 <ClientProvider services={services}>

@@ -8,3 +8,16 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's Modal never reports its dismissal, which iOS does once `visible` is false.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { default: PresetModal } = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal');
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) {
+        this.props.onDismiss?.();
+      }
+    }
+  }
+  return { __esModule: true, default: Modal };
+});

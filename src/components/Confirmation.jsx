@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 import { ModalSheet } from './Sheet';
 import { Text } from './Text';
+import { useModalDismissal } from './useModalDismissal';
 
 const ConfirmContext = createContext(null);
 
@@ -10,21 +11,24 @@ const ConfirmContext = createContext(null);
 export function ConfirmationProvider({ children }) {
   const { t } = useTranslation();
   const [request, setRequest] = useState(null);
+  const { modalProps, runAfterDismissal } = useModalDismissal();
   const confirm = useCallback(
     options => new Promise(resolve => setRequest({ ...options, resolve })),
     [],
   );
 
-  const resolveRequest = isConfirmed => {
-    setRequest(null);
-    request.resolve(isConfirmed);
-  };
+  const resolveRequest = isConfirmed =>
+    runAfterDismissal(() => {
+      setRequest(null);
+      request.resolve(isConfirmed);
+    });
 
   return (
     <ConfirmContext value={confirm}>
       {children}
       {request && (
         <ModalSheet
+          {...modalProps}
           title={request.title}
           onClose={() => resolveRequest(false)}
           footer={

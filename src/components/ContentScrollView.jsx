@@ -1,23 +1,22 @@
-import { useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { createContext, useCallback, useRef } from 'react';
+import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { spacing } from '../theme';
 
 // Leaves the focused field's label and the end of the previous field in view.
 const FOCUSED_INPUT_OFFSET = 72;
+
+/** A function that scrolls the nearest `ContentScrollView` to the focused input, or null. */
+export const ScrollToInputContext = createContext(null);
 
 /** The padded, evenly spaced content of a screen or sheet. It keeps the focused input in view. */
 export function ContentScrollView({ isFullHeight, bottomInset = 0, children, ...scrollProps }) {
   const scrollRef = useRef(null);
   const contentRef = useRef(null);
 
-  useEffect(() => {
-    // The view shrinks when the keyboard opens, and iOS does not scroll it by itself.
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (x, y) =>
-        scrollRef.current?.scrollTo({ y: y - FOCUSED_INPUT_OFFSET }),
-      ),
+  const scrollToFocusedInput = useCallback(() => {
+    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (x, y) =>
+      scrollRef.current?.scrollTo({ y: y - FOCUSED_INPUT_OFFSET }),
     );
-    return () => subscription.remove();
   }, []);
 
   return (
@@ -32,7 +31,7 @@ export function ContentScrollView({ isFullHeight, bottomInset = 0, children, ...
         collapsable={false}
         style={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
       >
-        {children}
+        <ScrollToInputContext value={scrollToFocusedInput}>{children}</ScrollToInputContext>
       </View>
     </ScrollView>
   );

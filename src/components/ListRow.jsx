@@ -63,7 +63,8 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: colors.busy, true: colors.accent }}

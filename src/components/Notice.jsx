@@ -5,10 +5,16 @@ import { spacing, useColors } from '../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+
+const ANNOUNCED_ROLES = ['alert', 'status'];
 
 /** A tinted message. `tone` is `accent`, `success`, `warning` or `danger`. */
 export function Notice({ tone = 'accent', icon = TriangleAlert, title, message, ...cardProps }) {
   const colors = useColors();
+  useAnnouncement(
+    ANNOUNCED_ROLES.includes(cardProps.role) && [title, message].filter(Boolean).join('. '),
+  );
   return (
     <Card style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }]} {...cardProps}>
       <Icon source={icon} color={tone} />

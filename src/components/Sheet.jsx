@@ -2,13 +2,13 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StatusBar, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, radii, spacing } from '../theme';
 import { ActionFooter } from './ActionFooter';
-import { ContentScrollView } from './ContentScrollView';
+import { ContentScrollView, ScrollToInputContext } from './ContentScrollView';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -42,11 +42,11 @@ export function Sheet({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <StatusBar barStyle="light-content" />
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[
@@ -82,11 +82,16 @@ export function Sheet({
   );
 }
 
-/** A `Sheet` that a screen or another sheet mounts while it is open, such as a picker. */
-export function ModalSheet(sheetProps) {
+/**
+ * A `Sheet` that a screen or another sheet mounts while it is open, such as a picker. `isVisible`
+ * and `onDismiss` come from `useModalDismissal`.
+ */
+export function ModalSheet({ isVisible = true, onDismiss, ...sheetProps }) {
   return (
     <Modal
       transparent
+      visible={isVisible}
+      onDismiss={onDismiss}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
@@ -95,7 +100,10 @@ export function ModalSheet(sheetProps) {
     >
       {/* The modal covers the tab bar, so its content has to clear the home bar itself. */}
       <BottomTabBarHeightContext value={undefined}>
-        <Sheet {...sheetProps} />
+        {/* An input in the modal must not scroll the form behind it. */}
+        <ScrollToInputContext value={null}>
+          <Sheet {...sheetProps} />
+        </ScrollToInputContext>
       </BottomTabBarHeightContext>
     </Modal>
   );

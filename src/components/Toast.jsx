@@ -7,6 +7,7 @@ import { createStyleHook, radii, spacing, ThemeProvider } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 8000;
@@ -26,13 +27,14 @@ export function ToastHost() {
   const { top } = useSafeAreaInsets();
   return (
     <ThemeProvider scheme="dark">
-      <Toast config={TOAST_CONFIG} topOffset={top + spacing.xs} />
+      <Toast type="message" config={TOAST_CONFIG} topOffset={top + spacing.xs} />
     </ThemeProvider>
   );
 }
 
 function ToastCard({ message, isError, action }) {
   const styles = useStyles();
+  useAnnouncement(message);
 
   const handleAction = () => {
     Toast.hide();
@@ -40,7 +42,7 @@ function ToastCard({ message, isError, action }) {
   };
 
   return (
-    <View role="alert" aria-live="polite" style={styles.card}>
+    <View role="alert" style={styles.card}>
       <Icon
         source={isError ? TriangleAlert : CircleCheck}
         color={isError ? 'warning' : 'success'}

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useThemeStatusBarStyle } from '../components/statusBar';
 import { useAuthState } from '../hooks/useAuthState';
 import { useServices } from '../hooks/useServices';
 import { useColors, useScheme } from '../theme';
@@ -30,6 +31,7 @@ export function RootNavigator() {
   const { launchScreen } = useServices();
   const { status, user } = useAuthState();
   const theme = useNavigationTheme();
+  const statusBarStyle = useThemeStatusBarStyle();
 
   if (status === 'loading') {
     return null;
@@ -38,7 +40,10 @@ export function RootNavigator() {
   // The key drops every open screen, and any unsaved input on it, when the account changes.
   return (
     <NavigationContainer key={user?.id} theme={theme} onReady={launchScreen.hide}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        screenOptions={{ ...SCREEN_OPTIONS, statusBarStyle }}
+        screenLayout={renderScreenLayout}
+      >
         {status === 'signedIn' ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { loginRequestSchema } from '../api/generated/schemas.js';
 import { CurrentPasswordField, EmailField } from '../components/account/CredentialFields';
@@ -10,6 +9,7 @@ import { useAccountForm } from '../components/account/useAccountForm';
 import { VerifyEmailSheet } from '../components/account/VerifyEmailSheet';
 import { Button } from '../components/Button';
 import { ContentScrollView } from '../components/ContentScrollView';
+import { useLightStatusBar } from '../components/statusBar';
 import { useBottomInset } from '../components/useBottomInset';
 import { useAuthActions } from '../hooks/useAuthActions';
 import { spacing } from '../theme';
@@ -17,7 +17,7 @@ import { BrandHero } from './SignIn/BrandHero';
 
 export function SignInScreen({ navigation }) {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
+  useLightStatusBar();
   const bottomInset = useBottomInset();
   const { signIn } = useAuthActions();
   const [unverifiedCredentials, setUnverifiedCredentials] = useState(null);
@@ -39,7 +39,6 @@ export function SignInScreen({ navigation }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <ContentScrollView isFullHeight bounces={false} bottomInset={bottomInset}>
         <BrandHero />
         <FormProvider {...form}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing, useIsLargeText } from '../../theme';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** A field's label, its control, and under them its `errorMessage` or else its `hint`. */
 export function FieldFrame({ label, isOptional, detail, hint, errorMessage, style, children }) {
@@ -26,11 +27,12 @@ export function FieldFrame({ label, isOptional, detail, hint, errorMessage, styl
 }
 
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
-    <Text role="alert" aria-live="polite" variant="captionStrong" color="danger">
+    <Text role="alert" variant="captionStrong" color="danger">
       {message}
     </Text>
   );

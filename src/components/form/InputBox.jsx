@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useContext, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { MAX_FONT_SCALE, spacing, typography, useColors } from '../../theme';
+import { ScrollToInputContext } from '../ContentScrollView';
 import { useFieldStyles } from './useFieldStyles';
 
 /** A text input in the field box, with optional `leading` and `trailing` elements. */
@@ -8,6 +9,16 @@ export function InputBox({ leading, trailing, isInvalid, onBlur, style, ...input
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const scrollToFocusedInput = useContext(ScrollToInputContext);
+
+  useEffect(() => {
+    if (!isFocused || !scrollToFocusedInput) {
+      return undefined;
+    }
+    // The scroll view shrinks when the keyboard opens, and iOS does not scroll it by itself.
+    const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedInput);
+    return () => subscription.remove();
+  }, [isFocused, scrollToFocusedInput]);
 
   const handleBlur = () => {
     setIsFocused(false);

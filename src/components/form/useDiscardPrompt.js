@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../Confirmation';
 
@@ -14,6 +14,11 @@ export function useDiscardPrompt(hasUnsavedEdits) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isPromptSuppressedRef = useRef(false);
+
+  useEffect(() => {
+    // A question that opens while iOS is undoing a back swipe can freeze the app.
+    navigation.setOptions({ gestureEnabled: !hasUnsavedEdits });
+  }, [navigation, hasUnsavedEdits]);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
     const canClose =

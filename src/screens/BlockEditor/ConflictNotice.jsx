@@ -20,7 +20,6 @@ export function ConflictNotice({ dateRange }) {
   return (
     <Notice
       role="status"
-      aria-live="polite"
       tone="warning"
       title={t('block.overlapTitle', { count: events.length, name: names[0] })}
       message={t('block.overlapMessage', {

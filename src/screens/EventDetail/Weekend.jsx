@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
-import { StatusBar, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLightStatusBar } from '../../components/statusBar';
 import { LastSyncedStamp, SyncBanner } from '../../components/SyncBanner';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { getCountdown } from '../../domain/countdown.js';
@@ -33,7 +33,7 @@ import { WeekendHero } from './WeekendHero';
 export function Weekend({ view, changes, isViewAs, initialDate }) {
   const styles = useStyles();
   const clock = useDateClock();
-  const isFocused = useIsFocused();
+  useLightStatusBar();
   const topBarHeight = useSafeAreaInsets().top + TOP_BAR_HEIGHT;
   const listRef = useRef(null);
   const tabsPinOffsetRef = useRef(Infinity);
@@ -104,7 +104,6 @@ export function Weekend({ view, changes, isViewAs, initialDate }) {
 
   return (
     <View style={styles.screen}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <TopBar view={view} date={date} isViewAs={isViewAs} isScrolled={isScrolled}>
         {areTabsPinned && dayTabs}
       </TopBar>

@@ -9,6 +9,7 @@ import { useListContentStyle } from '../../components/Screen';
 import { SearchInput } from '../../components/SearchInput';
 import { ModalSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
+import { useModalDismissal } from '../../components/useModalDismissal';
 import { listEventCrew } from '../../domain/eventCrew.js';
 import { getMemberName, searchMembers } from '../../domain/members.js';
 import { spacing } from '../../theme';
@@ -18,6 +19,7 @@ export function ViewAsPicker({ eventDetail, onSelect, onClose }) {
   const { t } = useTranslation();
   const listContentStyle = useListContentStyle();
   const [query, setQuery] = useState('');
+  const { modalProps, runAfterDismissal } = useModalDismissal();
   const crew = listEventCrew(eventDetail);
 
   const renderMember = ({ item: member }) => (
@@ -26,7 +28,7 @@ export function ViewAsPicker({ eventDetail, onSelect, onClose }) {
       title={getMemberName(member)}
       subtitle={member.jobTitle}
       badge={member.status === 'invited' && <Badge label={t('event.crew.invited')} />}
-      onPress={() => onSelect(member.id)}
+      onPress={() => runAfterDismissal(() => onSelect(member.id))}
     />
   );
 
@@ -38,7 +40,12 @@ export function ViewAsPicker({ eventDetail, onSelect, onClose }) {
     );
   }
   return (
-    <ModalSheet title={t('event.overview.viewAs')} isScrollable={false} onClose={onClose}>
+    <ModalSheet
+      {...modalProps}
+      title={t('event.overview.viewAs')}
+      isScrollable={false}
+      onClose={onClose}
+    >
       <View style={styles.search}>
         <SearchInput label={t('event.crew.search')} value={query} onChangeText={setQuery} />
       </View>
