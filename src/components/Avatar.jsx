@@ -18,12 +18,12 @@ export function Avatar({ name, size = 40, isMuted }) {
 }
 
 /** A team's initials on its exact colour. The border keeps a white or black tile visible. */
-export function TeamAvatar({ team, size = 48 }) {
+export function TeamAvatar({ team }) {
   const colors = useColors();
   return (
     <Initials
       name={team.name}
-      size={size}
+      size={48}
       borderRadius={radii.field}
       backgroundColor={team.colour}
       borderColor={colors.border}

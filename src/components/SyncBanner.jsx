@@ -59,7 +59,7 @@ function OfflineBanner({ lastSyncedAt }) {
 }
 
 /** "Last synced", while the data may be out of date. Offline, `SyncBanner` carries it instead. */
-export function LastSyncedStamp({ isLive, style }) {
+export function LastSyncedStamp({ isLive }) {
   const { t } = useTranslation();
   const clock = useNow();
   const syncStatus = useSyncStatus();
@@ -74,7 +74,7 @@ export function LastSyncedStamp({ isLive, style }) {
     return null;
   }
   return (
-    <Text variant="caption" color="textMuted" style={[styles.centeredText, style]}>
+    <Text variant="caption" color="textMuted" style={styles.centeredText}>
       {t('common.syncBanner.lastSynced', { time: formatSyncTime(syncStatus.lastSyncedAt, clock) })}
     </Text>
   );

@@ -1,5 +1,6 @@
 import { getCountdown } from '../domain/countdown.js';
 import { getEventScopeKey } from '../domain/scopes.js';
+import { compareText } from '../domain/text.js';
 import { listChangeMarks } from './changeMarkRepository.js';
 import { parseRow, selectRow, selectRows, selectScopeRows } from './selectRows.js';
 import { IN_LIST } from './sqlFragments.js';
@@ -104,10 +105,7 @@ export async function listEventChanges(execute, { eventId }) {
       previous,
       current,
     }))
-    .sort((first, second) => {
-      const [firstKey, secondKey] = [getMarkSortKey(first), getMarkSortKey(second)];
-      return Number(firstKey > secondKey) - Number(firstKey < secondKey);
-    });
+    .sort((first, second) => compareText(getMarkSortKey(first), getMarkSortKey(second)));
 }
 
 export async function hasLiveEvent(execute, { now, deviceTimeZone }) {

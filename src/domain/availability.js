@@ -1,4 +1,4 @@
-import { addDays, getDaysBetween, getOverlap, isDateInRange } from './calendarDate.js';
+import { addDays, compareByStartDate, getOverlap, isDateInRange } from './calendarDate.js';
 import { formatDate } from './dateFormat.js';
 
 const NO_ITEMS = [];
@@ -101,7 +101,7 @@ export function listCrewConflicts(rows, events, fromDate) {
       }
     }
   });
-  return conflicts.sort((first, second) => getDaysBetween(second.startDate, first.startDate));
+  return conflicts.sort(compareByStartDate);
 }
 
 /**

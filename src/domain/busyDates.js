@@ -1,5 +1,4 @@
-import { addDays, getOverlap } from './calendarDate.js';
-import { compareByStartDate } from './conflicts.js';
+import { addDays, compareByStartDate, getOverlap } from './calendarDate.js';
 
 /** The fewest date ranges that cover the dates of `ranges`, in order. No other field is kept. */
 export function mergeDateRanges(ranges) {

@@ -1,5 +1,6 @@
 // Arithmetic on calendar dates (`YYYY-MM-DD`) and months (`YYYY-MM`). It runs in UTC, where every
 // day has 24 hours, so the device's zone has no effect. Both kinds of string sort by `<`.
+import { compareText } from './text.js';
 
 /** @typedef {{ startDate: string, endDate: string }} DateRange Both ends are inclusive. */
 
@@ -38,6 +39,15 @@ export function getOverlap(first, second) {
   const startDate = first.startDate > second.startDate ? first.startDate : second.startDate;
   const endDate = first.endDate < second.endDate ? first.endDate : second.endDate;
   return startDate <= endDate ? { startDate, endDate } : null;
+}
+
+export function compareByStartDate(first, second) {
+  return compareText(first.startDate, second.startDate);
+}
+
+/** An instant at which to read a zone's offset for the whole of `date`. */
+export function getUtcNoon(date) {
+  return `${date}T12:00:00.000Z`;
 }
 
 /** 0 for Monday to 6 for Sunday. */

@@ -1,4 +1,4 @@
-import { getOverlap } from './calendarDate.js';
+import { compareByStartDate, getOverlap } from './calendarDate.js';
 
 /**
  * @typedef {object} Conflict An event of the user's that shares dates with a block or another event.
@@ -13,10 +13,6 @@ import { getOverlap } from './calendarDate.js';
 /** Whether the user is expected at `event`. A manager also sees events that they do not attend. */
 export function isAttendedEvent(event) {
   return event.isAssigned && event.status !== 'cancelled';
-}
-
-export function compareByStartDate(first, second) {
-  return Number(first.startDate > second.startDate) - Number(first.startDate < second.startDate);
 }
 
 function createConflict(first, second) {

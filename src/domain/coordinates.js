@@ -50,7 +50,7 @@ function normalizeNotation(text) {
 }
 
 /** NaN when the minutes or seconds are out of range. */
-function toDegrees(degrees, minutes = '0', seconds = '0') {
+function convertToDegrees(degrees, minutes = '0', seconds = '0') {
   if (Number(minutes) >= 60 || Number(seconds) >= 60) {
     return NaN;
   }
@@ -65,7 +65,7 @@ function orderByHemisphere(...angles) {
     if (!hemisphere) {
       return NaN;
     }
-    const degrees = toDegrees(...parts);
+    const degrees = convertToDegrees(...parts);
     return hemisphere === hemispheres[1] ? -Math.abs(degrees) : degrees;
   });
 }
@@ -78,7 +78,7 @@ function parseNotation(text) {
   }
   const marked = matchGroups(MARKED_PAIR);
   if (marked) {
-    return [toDegrees(...marked.slice(0, 3)), toDegrees(...marked.slice(3))];
+    return [convertToDegrees(...marked.slice(0, 3)), convertToDegrees(...marked.slice(3))];
   }
   const prefixed = matchGroups(PREFIXED_PAIR);
   if (prefixed) {
@@ -116,4 +116,9 @@ export function parseCoordinates(text) {
 /** @param {Coordinates} coordinates */
 export function formatCoordinates({ latitude, longitude }) {
   return `${roundDegrees(latitude)}, ${roundDegrees(longitude)}`;
+}
+
+/** @returns {Coordinates | null} */
+export function getVenuePin({ venueLat, venueLng }) {
+  return typeof venueLat === 'number' ? { latitude: venueLat, longitude: venueLng } : null;
 }

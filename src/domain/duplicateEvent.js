@@ -1,7 +1,7 @@
 import { getDaysBetween } from './calendarDate.js';
 import { createId } from './createId.js';
 import { createAssignmentChanges } from './crewAssignments.js';
-import { listCurrentMembers } from './members.js';
+import { listEventCrewIds } from './eventCrew.js';
 import { moveRowTimes } from './moveEventRows.js';
 
 /** An item whose assignees are not copied needs new ones; it must not become the whole crew's. */
@@ -22,13 +22,6 @@ function getDetails(entity, row, crewIds) {
   return { title, location, note, isTimeConfirmed, ...ownFields };
 }
 
-function listCrewIds({ memberships, assignments }) {
-  const assignedIds = new Set(assignments.map(assignment => assignment.membershipId));
-  return listCurrentMembers(memberships)
-    .map(member => member.id)
-    .filter(membershipId => assignedIds.has(membershipId));
-}
-
 /**
  * The creates that copy the chosen parts of an event into a new one, with the same wall times.
  * Hotels, travel and vehicles are bookings for one place and date, so they are never copied.
@@ -45,7 +38,7 @@ export function duplicateEventRows(eventDetail, newEvent, parts) {
     fromTimeZone: event.venueTz,
     toTimeZone: newEvent.venueTz,
   };
-  const crewIds = parts.hasCrew ? listCrewIds(eventDetail) : [];
+  const crewIds = parts.hasCrew ? listEventCrewIds(eventDetail) : [];
   const copies = [
     ['session', parts.hasSessions ? sessions : []],
     ['scheduleItem', parts.hasScheduleItems ? scheduleItems : []],

@@ -7,6 +7,10 @@ export function listEventCrew({ memberships, assignments }) {
   return listCurrentMembers(memberships).filter(({ id }) => assignedIds.has(id));
 }
 
+export function listEventCrewIds(eventDetail) {
+  return listEventCrew(eventDetail).map(({ id }) => id);
+}
+
 /** @returns {Map<string, import('./calendarDate.js').DateRange[]>} Busy dates within `dateRange`. */
 export function getBusyRangesByUserId(busyRanges, dateRange) {
   const rangesByUserId = new Map();
@@ -37,14 +41,6 @@ export function groupByJobTitle(memberships) {
   return [...groups.values()].sort(
     (first, second) => second.membershipIds.length - first.membershipIds.length,
   );
-}
-
-/** Deselects `toggledIds` when all of them are selected, and otherwise selects them all. */
-export function toggleIds(selectedIds, toggledIds) {
-  const selection = new Set(selectedIds);
-  const isAllSelected = toggledIds.every(id => selection.has(id));
-  toggledIds.forEach(id => (isAllSelected ? selection.delete(id) : selection.add(id)));
-  return [...selection];
 }
 
 /** The team's latest event that starts before `event` and has crew. `events` are in date order. */

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from './text.js';
+import { compareText, normalizeSearchText } from './text.js';
 
 /** A list gets a search field from this length on. */
 export const MIN_SEARCHABLE_COUNT = 8;
@@ -21,7 +21,7 @@ export function sortMembers(members) {
       member,
       sortKey: `${member.status === 'active' ? 0 : 1}${normalizeSearchText(getMemberName(member))}`,
     }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .sort((first, second) => compareText(first.sortKey, second.sortKey))
     .map(({ member }) => member);
 }
 

@@ -1,5 +1,7 @@
+import { mergeDateRanges } from './busyDates.js';
 import {
   addDays,
+  compareByStartDate,
   countDays,
   getDaysBetween,
   getMonthRange,
@@ -8,13 +10,7 @@ import {
   isDateInRange,
   listDates,
 } from './calendarDate.js';
-import { mergeDateRanges } from './busyDates.js';
-import {
-  compareByStartDate,
-  findConflicts,
-  groupConflictsByEventId,
-  isAttendedEvent,
-} from './conflicts.js';
+import { findConflicts, groupConflictsByEventId, isAttendedEvent } from './conflicts.js';
 import { getLocalDate } from './time.js';
 
 export const DAYS_PER_WEEK = 7;

@@ -1,6 +1,6 @@
 // One hotel row is one room, or one group booking.
 import { listEventCrew } from './eventCrew.js';
-import { normalizeSearchText } from './text.js';
+import { compareText, normalizeSearchText } from './text.js';
 
 /** Whether two rows are rooms of one hotel. */
 export function isSameHotel(first, second) {
@@ -26,7 +26,7 @@ export function groupRoomsByHotel(hotels) {
     }
   }
   return groups.map(rooms =>
-    rooms.sort((first, second) => (getRoomSortKey(first) < getRoomSortKey(second) ? -1 : 1)),
+    rooms.sort((first, second) => compareText(getRoomSortKey(first), getRoomSortKey(second))),
   );
 }
 

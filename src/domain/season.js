@@ -1,10 +1,5 @@
-import { getMonth, listDates } from './calendarDate.js';
-import {
-  compareByStartDate,
-  findConflicts,
-  groupConflictsByEventId,
-  isAttendedEvent,
-} from './conflicts.js';
+import { compareByStartDate, getMonth, listDates } from './calendarDate.js';
+import { findConflicts, groupConflictsByEventId, isAttendedEvent } from './conflicts.js';
 import { getCountdown } from './countdown.js';
 import { hasDateEnded } from './time.js';
 

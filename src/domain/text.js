@@ -22,3 +22,8 @@ export function getInitials(name) {
     .join('')
     .toUpperCase();
 }
+
+/** A sort comparator by code unit, which also orders ISO dates and instants. */
+export function compareText(first, second) {
+  return Number(first > second) - Number(first < second);
+}

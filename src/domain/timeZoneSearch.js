@@ -1,5 +1,5 @@
 import zoneGroups from '@vvo/tzdb/raw-time-zones.json';
-import { normalizeSearchText } from './text.js';
+import { compareText, normalizeSearchText } from './text.js';
 import { getZoneCity } from './time.js';
 
 // Names that people search for and that the zone database spells differently.
@@ -31,7 +31,7 @@ const ZONES = zoneGroups.map(group => {
     searchWords: splitSearchWords(searchTerms.join(' ')),
   };
 });
-ZONES.sort((first, second) => (first.city < second.city ? -1 : 1));
+ZONES.sort((first, second) => compareText(first.city, second.city));
 
 function splitSearchWords(text) {
   return normalizeSearchText(text).split(/[\s,/_-]+/);

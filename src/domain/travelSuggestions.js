@@ -1,5 +1,4 @@
-import { getDaysBetween } from './calendarDate.js';
-import { compareByStartDate } from './conflicts.js';
+import { compareByStartDate, getDaysBetween } from './calendarDate.js';
 import { normalizeSearchText } from './text.js';
 import { getOffsetMinutes } from './time.js';
 import { searchTimeZones } from './timeZoneSearch.js';

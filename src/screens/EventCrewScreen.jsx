@@ -10,15 +10,13 @@ import { EditableEvent } from '../components/EditableEvent';
 import { EditorSheet } from '../components/form/EditorSheet';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { createAssignmentChanges, createUnassignmentChanges } from '../domain/crewAssignments.js';
-import { findPreviousCrewedEvent, listEventCrew } from '../domain/eventCrew.js';
+import { findPreviousCrewedEvent, listEventCrewIds } from '../domain/eventCrew.js';
 import { listCurrentMembers } from '../domain/members.js';
 import { useEventDetail } from '../hooks/useEventDetail';
 import { useEvents } from '../hooks/useEvents';
 import { useSaveChanges } from '../hooks/useSaveChanges';
 
 const crewFormSchema = z.object({ membershipIds: z.array(z.string()) });
-
-const listCrewIds = eventDetail => listEventCrew(eventDetail).map(({ id }) => id);
 
 /** Chooses who works an event. Params: `eventId`. */
 export function EventCrewScreen({ route }) {
@@ -36,7 +34,7 @@ function CrewForm({ eventDetail }) {
   const { event } = eventDetail;
   const previousEvent = findPreviousCrewedEvent(useEvents().data ?? [], event);
   const { data: previousDetail } = useEventDetail(previousEvent?.id);
-  const [initialIds] = useState(() => new Set(listCrewIds(eventDetail)));
+  const [initialIds] = useState(() => new Set(listEventCrewIds(eventDetail)));
   const form = useEditorForm({
     schema: crewFormSchema,
     defaultValues: { membershipIds: [...initialIds] },
@@ -45,7 +43,7 @@ function CrewForm({ eventDetail }) {
   const members = listCurrentMembers(eventDetail.memberships);
   const previousCrewShortcut = previousDetail && {
     label: t('event.crew.sameAs', { name: previousDetail.event.name }),
-    membershipIds: listCrewIds(previousDetail),
+    membershipIds: listEventCrewIds(previousDetail),
   };
 
   // Only the user's own ticks are saved, so another manager's concurrent choices survive.

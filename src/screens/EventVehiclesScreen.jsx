@@ -14,7 +14,7 @@ import { BackHeader } from '../components/ScreenHeader';
 import { Text } from '../components/Text';
 import { useImmediateSave } from '../components/useImmediateSave';
 import { getOverlap } from '../domain/calendarDate.js';
-import { toggleIds } from '../domain/eventCrew.js';
+import { toggleIds } from '../domain/toggleIds.js';
 import { useEvents } from '../hooks/useEvents';
 import { formatMemberNames } from '../i18n/memberNames';
 import { spacing } from '../theme';

@@ -13,7 +13,7 @@ import { showToast } from '../components/Toast';
 import {
   classifyEmailList,
   createInviteFormSchema,
-  toMembershipFields,
+  getMembershipFields,
 } from '../domain/forms/teamForms.js';
 import { createInviteChanges } from '../domain/inviteChanges.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
@@ -51,7 +51,7 @@ function InviteForm({ teamDetail }) {
   };
 
   const handleSave = async values => {
-    await saveChanges(createInviteChanges(teamDetail, newEmails, toMembershipFields(values)));
+    await saveChanges(createInviteChanges(teamDetail, newEmails, getMembershipFields(values)));
     const messageKey = isOffline ? 'workspace.invite.queued' : 'workspace.invite.sending';
     showToast({ message: t(messageKey, { count: newEmails.length }) });
   };

@@ -11,7 +11,7 @@ import { Notice } from '../components/Notice';
 import { JobTitleField } from '../components/team/JobTitleField';
 import { ManagedTeamSheet } from '../components/team/ManagedTeamSheet';
 import { Text } from '../components/Text';
-import { memberFormSchema, toMembershipFields } from '../domain/forms/teamForms.js';
+import { memberFormSchema, getMembershipFields } from '../domain/forms/teamForms.js';
 import { createInviteChanges, createRemovalChange } from '../domain/inviteChanges.js';
 import { getMemberName, isLastManager } from '../domain/members.js';
 import { pickChangedFields } from '../domain/rowChanges.js';
@@ -55,7 +55,7 @@ function MemberForm({ teamDetail, member }) {
     });
 
   const handleUpdate = async ({ jobTitle, isManager }) => {
-    const newFields = toMembershipFields({ jobTitle, isManager: isManager || isRoleFixed });
+    const newFields = getMembershipFields({ jobTitle, isManager: isManager || isRoleFixed });
     const fields = pickChangedFields(newFields, initialMember);
     if (isOwn && fields.role === 'crew' && !(await confirmOwnDemotion())) {
       return false;
@@ -65,7 +65,7 @@ function MemberForm({ teamDetail, member }) {
   };
 
   const handleInviteAgain = async values => {
-    const fields = toMembershipFields(values);
+    const fields = getMembershipFields(values);
     await saveChanges(createInviteChanges(teamDetail, [member.inviteEmail], fields));
   };
 

@@ -6,6 +6,8 @@ import { AddressRow, DetailRow, DetailSheet } from '../components/DetailSheet';
 import { ListGroup } from '../components/ListGroup';
 import { MissingSheet } from '../components/MissingContent';
 import { useOpenMap } from '../components/useOpenMap';
+import { getUtcNoon } from '../domain/calendarDate.js';
+import { getVenuePin } from '../domain/coordinates.js';
 import { formatOffset, getZoneCity } from '../domain/time.js';
 import { useEventRow } from '../hooks/useEventRow';
 import { useServices } from '../hooks/useServices';
@@ -22,10 +24,9 @@ export function VenueDetailsScreen({ route }) {
     return event === null ? <MissingSheet /> : null;
   }
 
-  const pin = { latitude: event.venueLat, longitude: event.venueLng };
-  const hasPin = pin.latitude !== null;
+  const pin = getVenuePin(event);
   const location = { ...pin, address: event.venueAddress || event.venueName };
-  const footer = (hasPin || location.address !== '') && (
+  const footer = (pin || location.address !== '') && (
     <Button
       icon={Navigation}
       label={t('weekend.venue.openMap')}
@@ -39,7 +40,7 @@ export function VenueDetailsScreen({ route }) {
       title={event.venueName || event.name}
       footer={footer}
     >
-      {hasPin && MapView && (
+      {pin && MapView && (
         <View style={styles.mapFrame}>
           <MapView {...pin} style={StyleSheet.absoluteFill} />
         </View>
@@ -50,7 +51,7 @@ export function VenueDetailsScreen({ route }) {
           label={t('weekend.venue.timeZone')}
           value={t('common.timeZone.value', {
             city: getZoneCity(event.venueTz),
-            offset: formatOffset(`${event.startDate}T12:00:00.000Z`, event.venueTz),
+            offset: formatOffset(getUtcNoon(event.startDate), event.venueTz),
           })}
         />
       </ListGroup>

@@ -2,18 +2,19 @@ import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { getUtcNoon } from '../../domain/calendarDate.js';
 import { formatOffset, getZoneCity } from '../../domain/time.js';
 import { useServices } from '../../hooks/useServices';
 import { PickerField } from './PickerField';
 import { TimeZonePicker } from './TimeZonePicker';
 
 /** Binds the form value `name`, an IANA zone or `''`. Offsets are those on `date`, or today's. */
-export function TimeZoneField({ name, date, onPick, ...pickerProps }) {
+export function TimeZoneField({ name, date, ...pickerProps }) {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { field, fieldState } = useController({ name });
   const [isPicking, setIsPicking] = useState(false);
-  const instant = date ? `${date}T12:00:00.000Z` : clock.getNow();
+  const instant = date ? getUtcNoon(date) : clock.getNow();
   const valueText =
     field.value &&
     t('common.timeZone.value', {
@@ -24,7 +25,6 @@ export function TimeZoneField({ name, date, onPick, ...pickerProps }) {
   const handleSelect = timeZone => {
     setIsPicking(false);
     field.onChange(timeZone);
-    onPick?.(timeZone, field.value);
   };
 
   return (

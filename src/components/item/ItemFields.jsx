@@ -61,7 +61,7 @@ export function ItemFields({ entity, eventDetail, timeZone, isNew }) {
   );
 }
 
-/** A session happens once, whereas a briefing comes round again. */
+/** A session title is offered until it is used. A schedule item title can recur. */
 function listTitleSuggestions(entity, { sessions, scheduleItems }, t) {
   const commonTitles = t(`event.${entity}.commonTitles`, { returnObjects: true });
   return entity === 'session'

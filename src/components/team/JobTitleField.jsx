@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { groupByJobTitle } from '../../domain/eventCrew.js';
 import { spacing } from '../../theme';
 import { Chip, ChipRow } from '../Chip';
+import { setFormValues } from '../form/setFormValues';
 import { TextField } from '../form/TextField';
 
 const MAX_SUGGESTION_COUNT = 10;
@@ -11,7 +12,7 @@ const MAX_SUGGESTION_COUNT = 10;
 /** Binds the form value `jobTitle`, and offers the team's titles before the usual ones. */
 export function JobTitleField({ memberships }) {
   const { t } = useTranslation();
-  const { setValue } = useFormContext();
+  const form = useFormContext();
   const usualTitles = t('workspace.member.usualJobTitles', { returnObjects: true });
   const suggestions = groupByJobTitle([
     ...memberships,
@@ -31,7 +32,7 @@ export function JobTitleField({ memberships }) {
           <Chip
             key={label}
             label={label}
-            onPress={() => setValue('jobTitle', label, { shouldDirty: true, shouldValidate: true })}
+            onPress={() => setFormValues(form, { jobTitle: label })}
           />
         ))}
       </ChipRow>

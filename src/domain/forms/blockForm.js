@@ -1,5 +1,6 @@
 import { personalBlockFieldsSchema } from '../../api/generated/schemas.js';
-import { addDays, countDays, getDaysBetween } from '../calendarDate.js';
+import { addDays, getDaysBetween } from '../calendarDate.js';
+import { addFieldIssue, validateDateRange } from './fieldIssues.js';
 
 const MAX_BLOCK_DAY_COUNT = 366;
 const DEFAULT_START_TIME = '09:00';
@@ -12,13 +13,10 @@ const reasonSchema = personalBlockFieldsSchema.shape.reason.unwrap().unwrap();
 export const MAX_REASON_LENGTH = reasonSchema.meta().maxLength;
 
 function validateBlock({ startDate, endDate, allDay, startTime, endTime }, context) {
-  const addIssue = (name, params) => context.addIssue({ code: 'custom', path: [name], params });
-  if (endDate < startDate) {
-    addIssue('endDate', { messageKey: 'validation.endDateBeforeStart' });
-  } else if (countDays({ startDate, endDate }) > MAX_BLOCK_DAY_COUNT) {
-    addIssue('endDate', { messageKey: 'block.tooLong', limit: MAX_BLOCK_DAY_COUNT });
-  } else if (!allDay && startDate === endDate && endTime <= startTime) {
-    addIssue('endTime', { messageKey: 'block.endTimeTooEarly' });
+  const limits = { maxDayCount: MAX_BLOCK_DAY_COUNT, tooLongKey: 'block.tooLong' };
+  validateDateRange({ startDate, endDate }, context, limits);
+  if (!allDay && startDate === endDate && endTime <= startTime) {
+    addFieldIssue(context, 'endTime', { messageKey: 'block.endTimeTooEarly' });
   }
 }
 

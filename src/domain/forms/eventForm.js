@@ -1,22 +1,19 @@
 import { z } from 'zod';
 import { eventFieldsSchema } from '../../api/generated/schemas.js';
 import { addDays, countDays, getDaysBetween } from '../calendarDate.js';
-import { formatCoordinates, parseCoordinates } from '../coordinates.js';
+import { formatCoordinates, getVenuePin, parseCoordinates } from '../coordinates.js';
 import { moveEventRows } from '../moveEventRows.js';
 import { pickChangedFields } from '../rowChanges.js';
+import { addFieldIssue, validateDateRange } from './fieldIssues.js';
 
 export const MAX_EVENT_DAY_COUNT = 14;
 const DEFAULT_DAY_COUNT = 3;
 
 function validateEvent({ startDate, endDate, pinText }, context) {
-  const addIssue = (name, params) => context.addIssue({ code: 'custom', path: [name], params });
-  if (startDate && endDate && endDate < startDate) {
-    addIssue('endDate', { messageKey: 'validation.endDateBeforeStart' });
-  } else if (countDays({ startDate, endDate }) > MAX_EVENT_DAY_COUNT) {
-    addIssue('endDate', { messageKey: 'event.editor.tooLong', limit: MAX_EVENT_DAY_COUNT });
-  }
+  const limits = { maxDayCount: MAX_EVENT_DAY_COUNT, tooLongKey: 'event.editor.tooLong' };
+  validateDateRange({ startDate, endDate }, context, limits);
   if (pinText.trim() !== '' && !parseCoordinates(pinText)) {
-    addIssue('pinText', { messageKey: 'event.venue.pinInvalid' });
+    addFieldIssue(context, 'pinText', { messageKey: 'event.venue.pinInvalid' });
   }
 }
 
@@ -34,14 +31,12 @@ export const eventFormSchema = eventFieldsSchema
 
 /** The form values of the venue of `event`, or empty ones without an event. */
 export function getVenueValues(event) {
-  const hasPin = typeof event?.venueLat === 'number';
+  const pin = event && getVenuePin(event);
   return {
     venueName: event?.venueName ?? '',
     venueAddress: event?.venueAddress ?? '',
     venueTz: event?.venueTz ?? '',
-    pinText: hasPin
-      ? formatCoordinates({ latitude: event.venueLat, longitude: event.venueLng })
-      : '',
+    pinText: pin ? formatCoordinates(pin) : '',
   };
 }
 

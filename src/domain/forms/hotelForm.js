@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { hotelFieldsSchema } from '../../api/generated/schemas.js';
 import { getNextRoomNote, isSameHotel } from '../rooms.js';
 import { pickChangedFields } from '../rowChanges.js';
+import { addFieldIssue } from './fieldIssues.js';
 
 const OPTION_VALUES = { shouldShareHotel: true, shouldShareDates: false, roomSize: null };
 
@@ -14,8 +15,7 @@ export const hotelFormSchema = hotelFieldsSchema
   })
   .superRefine(({ checkIn, checkOut }, context) => {
     if (checkOut < checkIn) {
-      const params = { messageKey: 'event.hotel.checkOutTooEarly' };
-      context.addIssue({ code: 'custom', path: ['checkOut'], params });
+      addFieldIssue(context, 'checkOut', { messageKey: 'event.hotel.checkOutTooEarly' });
     }
   });
 

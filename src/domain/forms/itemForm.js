@@ -10,6 +10,7 @@ import { createId } from '../createId.js';
 import { moveRowTimes } from '../moveEventRows.js';
 import { getLocalDate, getMinutesBetween } from '../time.js';
 import { MAX_EVENT_DAY_COUNT } from './eventForm.js';
+import { addFieldIssue } from './fieldIssues.js';
 import {
   createWallTimeShape,
   getWallTimeValues,
@@ -58,15 +59,13 @@ export function createItemFormSchema(entity, timeZone) {
         return;
       }
       if (endsAt <= startsAt) {
-        const path = [values.endDate < values.startDate ? 'endDate' : 'endTime'];
-        context.addIssue({
-          code: 'custom',
-          path,
-          params: { messageKey: 'event.item.endTooEarly' },
-        });
+        const name = values.endDate < values.startDate ? 'endDate' : 'endTime';
+        addFieldIssue(context, name, { messageKey: 'event.item.endTooEarly' });
       } else if (getMinutesBetween(startsAt, endsAt) > MAX_ITEM_MINUTES) {
-        const params = { messageKey: 'event.item.tooLong', limit: MAX_EVENT_DAY_COUNT };
-        context.addIssue({ code: 'custom', path: ['endDate'], params });
+        addFieldIssue(context, 'endDate', {
+          messageKey: 'event.item.tooLong',
+          limit: MAX_EVENT_DAY_COUNT,
+        });
       }
     });
 }

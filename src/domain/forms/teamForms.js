@@ -20,7 +20,7 @@ export const memberFormSchema = z.object(memberShape);
 export const vehicleFormSchema = vehicleFieldsSchema.omit({ teamId: true });
 
 /** The membership fields for the values of a member or invite form. */
-export function toMembershipFields({ jobTitle, isManager }) {
+export function getMembershipFields({ jobTitle, isManager }) {
   return { jobTitle, role: isManager ? 'manager' : 'crew' };
 }
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { travelLegFieldsSchema } from '../../api/generated/schemas.js';
 import { addDays, getDaysBetween } from '../calendarDate.js';
 import { addMinutes, getMinutesBetween, getWallTime } from '../time.js';
+import { addFieldIssue } from './fieldIssues.js';
 import {
   createWallTimeShape,
   getWallTimeValues,
@@ -21,8 +22,7 @@ function validateTimes(values, context) {
   const departAt = validateWallTime(values, 'depart', values.departTz, context);
   const arriveAt = validateWallTime(values, 'arrive', values.arriveTz, context);
   if (departAt && arriveAt && arriveAt < departAt) {
-    const params = { messageKey: 'travel.arrivalTooEarly' };
-    context.addIssue({ code: 'custom', path: ['arriveTime'], params });
+    addFieldIssue(context, 'arriveTime', { messageKey: 'travel.arrivalTooEarly' });
   }
 }
 

@@ -3,6 +3,7 @@
 // applies only while it still reads as that date and time, so an untouched time never moves.
 import { z } from 'zod';
 import { getWallTime, getWallTimeInstants, getZoneCity } from '../time.js';
+import { addFieldIssue } from './fieldIssues.js';
 
 /** The form values of `instant` in `timeZone`; all empty when `instant` is null. */
 export function getWallTimeValues(name, instant, timeZone) {
@@ -43,14 +44,10 @@ export function resolveWallTime(values, name, timeZone) {
 /** `resolveWallTime` for a `superRefine`: a skipped time adds an issue at `<name>Time`. */
 export function validateWallTime(values, name, timeZone, context) {
   if (listWallTimeInstants(values, name, timeZone)?.length === 0) {
-    context.addIssue({
-      code: 'custom',
-      path: [`${name}Time`],
-      params: {
-        messageKey: 'validation.timeDoesNotExist',
-        time: values[`${name}Time`],
-        city: getZoneCity(timeZone),
-      },
+    addFieldIssue(context, `${name}Time`, {
+      messageKey: 'validation.timeDoesNotExist',
+      time: values[`${name}Time`],
+      city: getZoneCity(timeZone),
     });
   }
   return resolveWallTime(values, name, timeZone);

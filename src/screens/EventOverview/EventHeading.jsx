@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge, BadgeRow, QueuedBadge } from '../../components/Badge';
 import { Text } from '../../components/Text';
-import { formatDateRange } from '../../domain/dateFormat.js';
 import { listDayOffsets } from '../../domain/timeline.js';
+import { getVenueAndDates } from '../../i18n/rowTitles';
 import { spacing } from '../../theme';
 
 const TONE_BY_STATUS = { draft: 'neutral', published: 'success', cancelled: 'danger' };
@@ -32,9 +32,7 @@ export function EventHeading({ eventDetail }) {
       <Text role="heading" variant="title">
         {event.name}
       </Text>
-      <Text color="textMuted">
-        {[event.venueName, formatDateRange(event), offset].filter(Boolean).join(' · ')}
-      </Text>
+      <Text color="textMuted">{`${getVenueAndDates(event)} · ${offset}`}</Text>
     </View>
   );
 }

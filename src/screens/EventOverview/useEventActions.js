@@ -5,7 +5,7 @@ import { showToast } from '../../components/Toast';
 import { useImmediateSave } from '../../components/useImmediateSave';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 
-/** The actions that change an event's status or delete it. Those that crew lose from ask first. */
+/** The actions that change an event's status or delete it. The destructive ones ask for confirmation. */
 export function useEventActions({ event, team }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,9 +6,10 @@ import { CrewField } from '../../components/crew/CrewField';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { Text } from '../../components/Text';
-import { listEventCrew, toggleIds } from '../../domain/eventCrew.js';
+import { listEventCrew } from '../../domain/eventCrew.js';
 import { getMemberName } from '../../domain/members.js';
 import { getRoomLabel } from '../../domain/rooms.js';
+import { toggleIds } from '../../domain/toggleIds.js';
 import { spacing } from '../../theme';
 import { RoomSizeField } from './RoomSizeField';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { toggleIds } from '../../domain/eventCrew.js';
 import { parseTimetable } from '../../domain/timetableParser.js';
 import { buildReviewRows, listMissingSessions } from '../../domain/timetableReview.js';
+import { toggleIds } from '../../domain/toggleIds.js';
 
 const EMPTY_REVIEW = {
   text: '',

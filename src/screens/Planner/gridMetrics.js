@@ -6,7 +6,7 @@ const LANE_HEIGHT = 24;
 /** Seven columns leave little room for text; the list under the grid scales fully. */
 export const MAX_GRID_FONT_SCALE = 1.25;
 
-const toPercentage = columnCount => `${(columnCount * 100) / DAYS_PER_WEEK}%`;
+const formatPercentage = columnCount => `${(columnCount * 100) / DAYS_PER_WEEK}%`;
 
 /** The distance from the top of a week to the lane at `laneIndex`. */
 export function getLaneTop(laneIndex) {
@@ -19,7 +19,7 @@ export function getLaneFrame({ laneIndex, columnIndex, columnCount }) {
     position: 'absolute',
     top: getLaneTop(laneIndex),
     height: LANE_HEIGHT,
-    left: toPercentage(columnIndex),
-    width: toPercentage(columnCount),
+    left: formatPercentage(columnIndex),
+    width: formatPercentage(columnCount),
   };
 }

@@ -2,6 +2,7 @@ import History from 'lucide-react-native/icons/history';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../components/Chip';
 import { ALL_TEAMS_FILTER, PERSONAL_FILTER } from '../../domain/season.js';
+import { compareText } from '../../domain/text.js';
 import { i18n } from '../../i18n/i18n';
 
 /** One option for each source of rows, after "All". Empty when there is only one source. */
@@ -9,7 +10,7 @@ export function listFilterOptions(events, blocks) {
   const teamById = new Map(events.filter(({ team }) => team).map(({ team }) => [team.id, team]));
   const options = [...teamById.values()]
     .map(team => ({ value: team.id, label: team.name, teamColour: team.colour }))
-    .sort((first, second) => (first.label < second.label ? -1 : 1));
+    .sort((first, second) => compareText(first.label, second.label));
   if (blocks.length > 0 || events.some(({ team }) => !team)) {
     options.push({ value: PERSONAL_FILTER, label: i18n.t('common.personal') });
   }

@@ -5,8 +5,7 @@ import { Card } from '../../components/Card';
 import { DatedRow } from '../../components/DatedRow';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
-import { countDays } from '../../domain/calendarDate.js';
-import { compareByStartDate } from '../../domain/conflicts.js';
+import { compareByStartDate, countDays } from '../../domain/calendarDate.js';
 import { formatDate, formatDateRange } from '../../domain/dateFormat.js';
 import { spacing } from '../../theme';
 

@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { TimeZonePicker } from '../../components/form/TimeZonePicker';
+import { getUtcNoon } from '../../domain/calendarDate.js';
 import { resolveWallTime } from '../../domain/forms/wallTime.js';
 import { formatOffset, getZoneCity } from '../../domain/time.js';
 import { suggestTimeZone } from '../../domain/travelSuggestions.js';
@@ -19,7 +20,7 @@ export function TimeZoneChips({ end, values, locations, locationText }) {
   const [isPicking, setIsPicking] = useState(false);
   const timeZone = field.value;
   const instant =
-    resolveWallTime(values, end, timeZone) ?? `${values[`${end}Date`] || today}T12:00:00.000Z`;
+    resolveWallTime(values, end, timeZone) ?? getUtcNoon(values[`${end}Date`] || today);
   const suggestedZone = useMemo(
     () => suggestTimeZone(locationText, { locations, timeZone, instant }),
     [locationText, locations, timeZone, instant],

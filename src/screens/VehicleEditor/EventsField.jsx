@@ -9,9 +9,10 @@ import { PickerField } from '../../components/form/PickerField';
 import { Notice } from '../../components/Notice';
 import { getOverlap } from '../../domain/calendarDate.js';
 import { formatDateRange } from '../../domain/dateFormat.js';
-import { toggleIds } from '../../domain/eventCrew.js';
+import { toggleIds } from '../../domain/toggleIds.js';
 import { findVehicleOverlap, listOpenEvents, selectEvents } from '../../domain/vehicles.js';
 import { useToday } from '../../hooks/useToday';
+import { getVenueAndDates } from '../../i18n/rowTitles';
 import { OptionSheet } from './OptionSheet';
 
 const MAX_NAMED_EVENT_COUNT = 2;
@@ -83,7 +84,7 @@ function EventPicker({ title, events, today, selectedIds, onChange, onClose }) {
     return {
       key: event.id,
       title: event.name,
-      subtitle: [event.venueName, formatDateRange(event)].filter(Boolean).join(' · '),
+      subtitle: getVenueAndDates(event),
       badge: isOverlapping ? (
         <Badge tone="danger" label={t('workspace.vehicle.overlaps')} />
       ) : (
