@@ -1,18 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { formatDateRange } from '../../domain/dateFormat.js';
 import { getBusyRangesByUserId, groupByJobTitle } from '../../domain/eventCrew.js';
 import { getMemberName, MIN_SEARCHABLE_COUNT, searchMembers } from '../../domain/members.js';
 import { toggleIds } from '../../domain/toggleIds.js';
 import { useBusyRanges } from '../../hooks/useBusyRanges';
-import { spacing } from '../../theme';
 import { Badge } from '../Badge';
 import { Chip, ChipRow } from '../Chip';
 import { CheckRow } from '../ListRow';
-import { SearchInput } from '../SearchInput';
-import { Text } from '../Text';
+import { SearchableList } from '../SearchableList';
 
 /**
  * A searchable list of `memberships` to tick, which fills a sheet. It marks invitees, and members
@@ -34,7 +29,6 @@ export function CrewChecklist({
   footer,
 }) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
   const busyRangesByUserId = getBusyRangesByUserId(useBusyRanges(teamId).data ?? [], dateRange);
   const selection = new Set(selectedIds);
   const shortcuts = [
@@ -68,11 +62,12 @@ export function CrewChecklist({
   };
 
   return (
-    <>
-      <View style={styles.controls}>
-        {memberships.length >= MIN_SEARCHABLE_COUNT && (
-          <SearchInput label={t('event.crew.search')} value={query} onChangeText={setQuery} />
-        )}
+    <SearchableList
+      isSearchShown={memberships.length >= MIN_SEARCHABLE_COUNT}
+      searchLabel={t('event.crew.search')}
+      noResultsMessage={t('event.crew.noResults')}
+      searchItems={query => searchMembers(memberships, query)}
+      shortcuts={
         <ChipRow>
           {shortcuts.map(({ label, membershipIds }, shortcutIndex) => (
             <Chip
@@ -83,27 +78,10 @@ export function CrewChecklist({
             />
           ))}
         </ChipRow>
-      </View>
-      <FlashList
-        key={query}
-        data={searchMembers(memberships, query)}
-        keyExtractor={membership => membership.id}
-        renderItem={renderMember}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListFooterComponent={footer}
-        ListEmptyComponent={
-          <Text color="textMuted" style={styles.noResults}>
-            {t('event.crew.noResults')}
-          </Text>
-        }
-      />
-    </>
+      }
+      keyExtractor={membership => membership.id}
+      renderItem={renderMember}
+      ListFooterComponent={footer}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.xs, paddingHorizontal: spacing.edge, paddingBottom: spacing.xs },
-  list: { paddingHorizontal: spacing.edge },
-  noResults: { paddingVertical: spacing.xl, textAlign: 'center' },
-});

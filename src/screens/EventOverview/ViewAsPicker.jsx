@@ -1,24 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { useListContentStyle } from '../../components/Screen';
-import { SearchInput } from '../../components/SearchInput';
+import { SearchableList } from '../../components/SearchableList';
 import { ModalSheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useModalDismissal } from '../../components/useModalDismissal';
 import { listEventCrew } from '../../domain/eventCrew.js';
 import { getMemberName, searchMembers } from '../../domain/members.js';
-import { spacing } from '../../theme';
 
 /** Picks the member of the event's crew whose weekend the manager previews. */
 export function ViewAsPicker({ eventDetail, onSelect, onClose }) {
   const { t } = useTranslation();
-  const listContentStyle = useListContentStyle();
-  const [query, setQuery] = useState('');
   const { modalProps, runAfterDismissal } = useModalDismissal();
   const crew = listEventCrew(eventDetail);
 
@@ -46,22 +39,13 @@ export function ViewAsPicker({ eventDetail, onSelect, onClose }) {
       isScrollable={false}
       onClose={onClose}
     >
-      <View style={styles.search}>
-        <SearchInput label={t('event.crew.search')} value={query} onChangeText={setQuery} />
-      </View>
-      <FlashList
-        key={query}
-        data={searchMembers(crew, query)}
+      <SearchableList
+        searchLabel={t('event.crew.search')}
+        noResultsMessage={t('event.crew.noResults')}
+        searchItems={query => searchMembers(crew, query)}
         keyExtractor={member => member.id}
         renderItem={renderMember}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={listContentStyle}
-        ListEmptyComponent={<Text color="textMuted">{t('event.crew.noResults')}</Text>}
       />
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.edge, paddingBottom: spacing.sm },
-});

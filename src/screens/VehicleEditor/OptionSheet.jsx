@@ -1,15 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { CheckRow } from '../../components/ListRow';
-import { useListContentStyle } from '../../components/Screen';
-import { SearchInput } from '../../components/SearchInput';
+import { SearchableList } from '../../components/SearchableList';
 import { ModalSheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { MIN_SEARCHABLE_COUNT } from '../../domain/members.js';
 import { normalizeSearchText } from '../../domain/text.js';
-import { spacing } from '../../theme';
 
 /**
  * A full-height, searchable sheet of `options`, each the keyed props of a `CheckRow`.
@@ -18,43 +12,25 @@ import { spacing } from '../../theme';
  */
 export function OptionSheet({ options, shortcuts, ...sheetProps }) {
   const { t } = useTranslation();
-  const listContentStyle = useListContentStyle();
-  const [query, setQuery] = useState('');
-  const searchText = normalizeSearchText(query);
-  const matchingOptions = options.filter(({ title, subtitle = '' }) =>
-    normalizeSearchText(`${title} ${subtitle}`).includes(searchText),
-  );
+
+  const searchOptions = query => {
+    const searchText = normalizeSearchText(query);
+    return options.filter(({ title, subtitle = '' }) =>
+      normalizeSearchText(`${title} ${subtitle}`).includes(searchText),
+    );
+  };
 
   return (
     <ModalSheet isScrollable={false} {...sheetProps}>
-      <View style={styles.controls}>
-        {options.length >= MIN_SEARCHABLE_COUNT && (
-          <SearchInput
-            label={t('workspace.vehicle.search')}
-            value={query}
-            onChangeText={setQuery}
-          />
-        )}
-        {shortcuts}
-      </View>
-      <FlashList
-        key={query}
-        data={matchingOptions}
+      <SearchableList
+        isSearchShown={options.length >= MIN_SEARCHABLE_COUNT}
+        searchLabel={t('workspace.vehicle.search')}
+        noResultsMessage={t('workspace.vehicle.noResults')}
+        searchItems={searchOptions}
+        shortcuts={shortcuts}
         keyExtractor={option => option.key}
         renderItem={({ item: { key, ...rowProps } }) => <CheckRow {...rowProps} />}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={listContentStyle}
-        ListEmptyComponent={
-          <Text color="textMuted" style={styles.noResults}>
-            {t('workspace.vehicle.noResults')}
-          </Text>
-        }
       />
     </ModalSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { gap: spacing.xs, paddingHorizontal: spacing.edge, paddingBottom: spacing.xs },
-  noResults: { paddingVertical: spacing.xl, textAlign: 'center' },
-});
