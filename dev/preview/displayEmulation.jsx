@@ -1,13 +1,20 @@
 // react-native-web reports the browser window as the screen and ignores the system text size.
 // This module reports the phone frame instead and scales text as a phone does.
-import { createContext, useContext } from 'react';
-import { Dimensions, StyleSheet, Text, TextInput, useWindowDimensions } from 'react-native';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { Dimensions, StyleSheet, Text, TextInput } from 'react-native';
 
 const DEFAULT_FONT_SIZE = 14;
 const ParentTextContext = createContext(null);
 const dimensionListeners = new Set();
 let fontScale = 1;
 let metrics;
+
+const getFontScale = () => fontScale;
+
+function subscribeToDimensions(listener) {
+  dimensionListeners.add(listener);
+  return () => dimensionListeners.delete(listener);
+}
 
 function updateMetrics() {
   const { clientWidth: width, clientHeight: height } = document.body;
@@ -34,7 +41,7 @@ function enableFontScaling(Component) {
   const renderUnscaled = Component.render;
 
   Component.render = function ScaledText(props, ref) {
-    const systemScale = useWindowDimensions().fontScale;
+    const systemScale = useSyncExternalStore(subscribeToDimensions, getFontScale);
     const parent = useContext(ParentTextContext);
     const maxMultiplier =
       props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? parent?.maxMultiplier);
@@ -57,10 +64,7 @@ export function installDisplayEmulation() {
   window.addEventListener('resize', updateMetrics);
   Dimensions.get = () => metrics;
   Dimensions.removeEventListener = (_type, listener) => dimensionListeners.delete(listener);
-  Dimensions.addEventListener = (_type, listener) => {
-    dimensionListeners.add(listener);
-    return { remove: () => dimensionListeners.delete(listener) };
-  };
+  Dimensions.addEventListener = (_type, listener) => ({ remove: subscribeToDimensions(listener) });
   enableFontScaling(Text);
   enableFontScaling(TextInput);
 }

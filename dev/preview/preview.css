@@ -15,6 +15,15 @@ body,
   display: flex;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. The web stack gives it `display: none`, in which a
+ * list measures each row as 0 points high and mounts all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* A phone draws neither scrollbars that take space nor a focus ring around a field. */
 * {
   scrollbar-width: none;
