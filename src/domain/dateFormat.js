@@ -1,31 +1,50 @@
-import { format } from 'date-fns/format';
-import { getMonth } from './calendarDate.js';
+import { getMonth, getWeekdayIndex } from './calendarDate.js';
 import { getWallTime } from './time.js';
 
-const PATTERN_BY_STYLE = {
-  full: 'EEE d MMM yyyy',
-  weekdayDayMonth: 'EEE d MMM',
-  weekdayDay: 'EEE d',
-  dayMonthYear: 'd MMM yyyy',
-  dayMonth: 'd MMM',
-  day: 'd',
-  weekday: 'EEE',
-  weekdayInitial: 'EEEEE',
-  shortMonth: 'MMM',
-  shortMonthYear: 'MMM yyyy',
-  month: 'MMMM',
-  year: 'yyyy',
-  monthYear: 'MMMM yyyy',
+// A list formats several dates for each row, so these are templates and not parsed patterns.
+const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const MONTH_NAMES = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December',
+];
+
+const getDay = date => String(Number(date.slice(8)));
+const getWeekday = date => WEEKDAY_NAMES[getWeekdayIndex(date)];
+const getMonthName = date => MONTH_NAMES[Number(date.slice(5, 7)) - 1];
+const getShortMonthName = date => getMonthName(date).slice(0, 3);
+const getYear = date => date.slice(0, 4);
+
+const PARTS_BY_STYLE = {
+  full: [getWeekday, getDay, getShortMonthName, getYear],
+  weekdayDayMonth: [getWeekday, getDay, getShortMonthName],
+  weekdayDay: [getWeekday, getDay],
+  dayMonthYear: [getDay, getShortMonthName, getYear],
+  dayMonth: [getDay, getShortMonthName],
+  day: [getDay],
+  weekday: [getWeekday],
+  shortMonth: [getShortMonthName],
+  shortMonthYear: [getShortMonthName, getYear],
+  month: [getMonthName],
+  year: [getYear],
+  monthYear: [getMonthName, getYear],
 };
 
 /**
  * @param {string} date `YYYY-MM-DD`, or `YYYY-MM` for the month styles.
- * @param {keyof PATTERN_BY_STYLE} style
+ * @param {keyof PARTS_BY_STYLE} style
  */
 export function formatDate(date, style) {
-  const [year, month, day = 1] = date.split('-').map(Number);
-  // Noon exists in every zone, whereas some clock changes skip midnight.
-  return format(new Date(year, month - 1, day, 12), PATTERN_BY_STYLE[style]);
+  return PARTS_BY_STYLE[style].map(getPart => getPart(date)).join(' ');
 }
 
 /** `Thu 6 May, 07:15` on the clocks of `timeZone`. `dateStyle` is a style of `formatDate`. */

@@ -5,6 +5,15 @@ it('shows the stored date in every device zone', () => {
 });
 
 it.each([
+  ['2027-01-31', 'weekdayDayMonth', 'Sun 31 Jan'],
+  ['2028-02-29', 'dayMonthYear', '29 Feb 2028'],
+  ['2027-09', 'shortMonthYear', 'Sep 2027'],
+  ['2027-12', 'monthYear', 'December 2027'],
+])('formats %s in the style %s as %s', (date, style, expected) => {
+  expect(formatDate(date, style)).toBe(expected);
+});
+
+it.each([
   ['2027-05-03', '2027-05-03', '3 May'],
   ['2027-05-03', '2027-05-05', '3–5 May'],
   ['2027-04-30', '2027-05-02', '30 Apr – 2 May'],
