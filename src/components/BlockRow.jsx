@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BadgeRow, QueuedBadge } from './Badge';
@@ -10,7 +11,7 @@ import { Touchable } from './Touchable';
 import { formatDateRange } from '../domain/dateFormat.js';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 
-export function BlockRow({ block }) {
+export const BlockRow = memo(function Row({ block }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -47,7 +48,7 @@ export function BlockRow({ block }) {
       </Touchable>
     </DatedRow>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   card: {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from './Badge';
 import { CountdownLabel } from './CountdownLabel';
@@ -22,6 +23,12 @@ function describeConflicts(event, conflicts) {
 }
 
 export function EventRow({ event, conflicts }) {
+  // Conflicts are new objects after each write, whereas their label compares by value.
+  const conflictLabel = conflicts.length > 0 && describeConflicts(event, conflicts);
+  return <LabelledEventRow event={event} conflictLabel={conflictLabel} />;
+}
+
+const LabelledEventRow = memo(function Row({ event, conflictLabel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const countdown = getCountdown(event, useDateClock());
@@ -33,13 +40,8 @@ export function EventRow({ event, conflicts }) {
         label={t('season.changes', { count: event.changeCount })}
       />
     ),
-    conflicts.length > 0 && (
-      <Badge
-        key="conflicts"
-        tone="danger"
-        icon={TriangleAlert}
-        label={describeConflicts(event, conflicts)}
-      />
+    conflictLabel && (
+      <Badge key="conflicts" tone="danger" icon={TriangleAlert} label={conflictLabel} />
     ),
   ];
 
@@ -53,4 +55,4 @@ export function EventRow({ event, conflicts }) {
       />
     </DatedRow>
   );
-}
+});

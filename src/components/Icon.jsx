@@ -1,12 +1,19 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../theme';
 
 /** A decorative Lucide icon. `color` is a key of the palette; `tintColor` is a team's colour. */
-export function Icon({ source: Source, color = 'text', tintColor, size = 20, strokeWidth = 2 }) {
+export const Icon = memo(function LucideIcon({
+  source: Source,
+  color = 'text',
+  tintColor,
+  size = 20,
+  strokeWidth = 2,
+}) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Source color={tintColor ?? colors[color]} size={size} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

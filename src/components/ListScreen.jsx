@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Button } from './Button';
+import { List } from './List';
 import { Screen } from './Screen';
 
 /**
  * A screen of cards with an add button below them. `emptyState` replaces an empty list; other
- * props go to the `FlashList`, which restarts from the top when `listKey` changes.
+ * props go to the `List`, which restarts from the top when `listKey` changes.
  */
 export function ListScreen({ header, addLabel, onAdd, emptyState, listKey, ...listProps }) {
   const isEmpty = listProps.data.length === 0;
@@ -20,11 +20,9 @@ export function ListScreen({ header, addLabel, onAdd, emptyState, listKey, ...li
       {isEmpty ? (
         emptyState
       ) : (
-        <FlashList
+        <List
           key={listKey}
           ItemSeparatorComponent={Separator}
-          // Otherwise a row added at the top would land above the visible area.
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.content}
           {...listProps}
         />

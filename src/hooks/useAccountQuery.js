@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { shareUnchangedRows } from './shareUnchangedRows';
 import { useAccount } from './useAccount';
 
 /** Runs a query of src/database. It stays pending while signed out or while a parameter is nullish. */
@@ -8,6 +9,7 @@ export function useAccountQuery(queryKey, query, parameters = {}) {
     queryKey: [account?.userId, ...queryKey],
     queryFn: () => account.read(query, parameters),
     enabled: account !== null && Object.values(parameters).every(Boolean),
+    structuralSharing: shareUnchangedRows,
     // A read fails while signing out closes the database; any other failure is a fault.
     throwOnError: () => account?.isOpen(),
   });

@@ -2,6 +2,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
@@ -21,23 +22,17 @@ export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const inviteCount = useInvites().data?.length ?? 0;
 
-  const handlePress = (route, isSelected) => {
-    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (!isSelected && !event.defaultPrevented) {
-      navigation.navigate(route.name);
-    }
-  };
-
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <ThemeProvider scheme="dark">
         {state.routes.map((route, routeIndex) => (
           <TabButton
             key={route.key}
-            {...TAB_BY_ROUTE_NAME[route.name]}
+            navigation={navigation}
+            routeKey={route.key}
+            routeName={route.name}
             inviteCount={route.name === 'Teams' ? inviteCount : 0}
             isSelected={routeIndex === state.index}
-            onPress={() => handlePress(route, routeIndex === state.index)}
           />
         ))}
       </ThemeProvider>
@@ -45,18 +40,26 @@ export function TabBar({ state, navigation, insets }) {
   );
 }
 
-function TabButton({ icon, labelKey, inviteCount, isSelected, onPress }) {
+const TabButton = memo(function Tab({ navigation, routeKey, routeName, inviteCount, isSelected }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'text' : 'textMuted';
+  const { icon, labelKey } = TAB_BY_ROUTE_NAME[routeName];
   const label = t(labelKey);
+
+  const handlePress = () => {
+    const event = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) {
+      navigation.navigate(routeName);
+    }
+  };
 
   return (
     <Touchable
       role="tab"
       aria-selected={isSelected}
       aria-label={inviteCount > 0 ? t('common.tabs.invites', { label, count: inviteCount }) : label}
-      onPress={onPress}
+      onPress={handlePress}
       style={styles.tab}
     >
       <View>
@@ -68,7 +71,7 @@ function TabButton({ icon, labelKey, inviteCount, isSelected, onPress }) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   bar: { flexDirection: 'row', backgroundColor: colors.tabBar },

@@ -10,15 +10,15 @@ const NO_CHANGES = [];
 /** Params: `eventId`; optionally the `date` to open on, and a manager's `viewAsMembershipId`. */
 export function EventDetailScreen({ route }) {
   const { eventId, date, viewAsMembershipId } = route.params;
+  const { data: changes } = useEventChanges(eventId);
   const { data: detail } = useEventDetail(eventId);
-  const { data: changes = NO_CHANGES } = useEventChanges(eventId);
   const viewedMember = detail?.memberships.find(({ id }) => id === viewAsMembershipId);
   const view = useMemo(
     () => detail && selectMemberView(detail, viewedMember ?? detail.membership),
     [detail, viewedMember],
   );
 
-  if (view === undefined) {
+  if (view === undefined || changes === undefined) {
     return null;
   }
   if (view === null) {

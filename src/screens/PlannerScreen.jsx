@@ -1,8 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { List } from '../components/List';
 import { Screen, useListContentStyle } from '../components/Screen';
 import { SectionHeading } from '../components/SectionHeading';
 import { SyncBanner } from '../components/SyncBanner';
@@ -23,9 +23,6 @@ import { MonthGrid } from './Planner/MonthGrid';
 import { MonthHeader } from './Planner/MonthHeader';
 import { MonthTotals } from './Planner/MonthTotals';
 import { PlannerFooter } from './Planner/PlannerFooter';
-
-// Another month's rows must not scroll the calendar out of view.
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 const renderEntry = ({ item }) => <EntryRow entry={item} />;
 const getEntryKey = entry => entry.key;
@@ -95,13 +92,12 @@ function MonthList({ listRef, month, today, plan, onStep }) {
   );
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={plan.entries}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}
       getItemType={getEntryType}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       ListHeaderComponent={listHeader}
       ListFooterComponent={
         <PlannerFooter month={month} today={today} isEmpty={!hasEntries && !isFirstSyncPending} />

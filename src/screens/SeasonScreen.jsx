@@ -1,11 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
-import { useMemo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/IconButton';
+import { List } from '../components/List';
 import { Screen, useListContentStyle } from '../components/Screen';
 import { TitleHeader } from '../components/ScreenHeader';
 import { LastSyncedStamp, SyncBanner } from '../components/SyncBanner';
@@ -21,9 +21,6 @@ import { SeasonEmptyState } from './Season/SeasonEmptyState';
 import { listFilterOptions, SeasonFilters } from './Season/SeasonFilters';
 import { SeasonNotices } from './Season/SeasonNotices';
 import { SeasonRow } from './Season/SeasonRow';
-
-// A new filter or a synced row must not scroll the hero out of view.
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 const renderRow = ({ item }) => <SeasonRow row={item} />;
 const getRowKey = row => row.key;
@@ -57,12 +54,17 @@ export function SeasonScreen({ navigation }) {
 
   return (
     <Screen header={header} isScrollable={false}>
-      {events && blocks && <SeasonList events={events} blocks={blocks} />}
+      {events && blocks && <DeferredSeasonList events={events} blocks={blocks} />}
     </Screen>
   );
 }
 
-function SeasonList({ events, blocks }) {
+/** Season stays mounted behind every editor, so a save draws the screen in front of it first. */
+function DeferredSeasonList({ events, blocks }) {
+  return <SeasonList events={useDeferredValue(events)} blocks={useDeferredValue(blocks)} />;
+}
+
+const SeasonList = memo(function Rows({ events, blocks }) {
   const clock = useDateClock();
   const listContentStyle = useListContentStyle();
   const listRef = useRef(null);
@@ -78,7 +80,7 @@ function SeasonList({ events, blocks }) {
     () => buildSeason({ events, blocks, filter, isPastShown, clock }),
     [events, blocks, filter, isPastShown, clock],
   );
-  const countdown = nextEvent && getCountdown(nextEvent, clock);
+  const countdown = useMemo(() => nextEvent && getCountdown(nextEvent, clock), [nextEvent, clock]);
   const hasEntries = events.length + blocks.length > 0;
 
   const listHeader = (
@@ -101,19 +103,18 @@ function SeasonList({ events, blocks }) {
   );
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       ListHeaderComponent={listHeader}
       contentContainerStyle={listContentStyle}
       refreshControl={<SyncRefreshControl />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   listHeader: { gap: spacing.sm },

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { List } from '../components/List';
 import { Screen, useListContentStyle } from '../components/Screen';
 import { BackHeader } from '../components/ScreenHeader';
 import { SyncRefreshControl } from '../components/SyncRefreshControl';
@@ -51,12 +51,11 @@ export function SharedAvailabilityScreen({ navigation }) {
         />
       }
     >
-      <FlashList
+      <List
         data={listBusyDateRows(busyDates, { today, isPastShown })}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<Recipients isFirstSyncPending={isFirstSyncPending} />}
         ListEmptyComponent={
           isFirstSyncPending ? null : (

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MIN_SEARCHABLE_COUNT, searchMembers, sortMembers } from '../../domain/members.js';
 import { spacing } from '../../theme';
+import { List } from '../List';
 import { useListContentStyle } from '../Screen';
 import { SearchInput } from '../SearchInput';
 import { SectionHeading } from '../SectionHeading';
@@ -52,7 +52,7 @@ export function MemberList({ teamDetail, header, footer, onSelectMember }) {
           <SearchInput label={t('teams.members.search')} value={query} onChangeText={setQuery} />
         </View>
       )}
-      <FlashList
+      <List
         key={query}
         data={items}
         keyExtractor={item => item.id}
@@ -60,7 +60,6 @@ export function MemberList({ teamDetail, header, footer, onSelectMember }) {
         renderItem={renderItem}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={listContentStyle}
         refreshControl={<SyncRefreshControl />}
         ListHeaderComponent={query === '' ? header : null}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import BedDouble from 'lucide-react-native/icons/bed-double';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -21,7 +22,7 @@ function getCardWidth({ cardCount, frameWidth, isLargeText }) {
 }
 
 /** The member's hotel, travel and vehicle. Legs that have arrived move to the end. */
-export function LogisticsCards({ view, changes }) {
+export const LogisticsCards = memo(function Cards({ view, changes }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { now } = useDateClock();
@@ -100,7 +101,7 @@ export function LogisticsCards({ view, changes }) {
       ))}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.edge },

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { List } from '../../components/List';
 import { getLocalDate } from '../../domain/time.js';
 import { getLastItemBoundary, isItemRunning } from '../../domain/timeline.js';
 import { useDateClock } from '../../hooks/useDateClock';
@@ -10,8 +10,6 @@ import { CurrentTimeLine } from './CurrentTimeLine';
 import { TimelineRow } from './TimelineRow';
 
 const CURRENT_TIME_ROW = { id: 'currentTime' };
-// Switching the day replaces every row, and must leave the header where it is.
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 function insertCurrentTimeRow(items, now) {
   const startedItems = items.filter(item => item.startsAt <= now);
@@ -42,12 +40,12 @@ export function Timeline({ event, date, items, ...listProps }) {
     );
 
   return (
-    <FlashList
+    <List
       data={hasCurrentTime ? insertCurrentTimeRow(items, lastBoundary) : items}
       renderItem={renderRow}
       keyExtractor={item => item.id}
-      getItemType={item => (item === CURRENT_TIME_ROW ? 'currentTime' : 'item')}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      // A row that is recycled for the same entity keeps its icon.
+      getItemType={item => item.entity ?? item.id}
       scrollEventThrottle={16}
       contentContainerStyle={{ paddingBottom: bottom + spacing.edge }}
       {...listProps}

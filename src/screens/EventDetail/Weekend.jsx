@@ -43,7 +43,7 @@ export function Weekend({ view, changes, isViewAs, initialDate }) {
   const [isOnlyMine, setIsOnlyMine] = useState(false);
 
   const { event } = view;
-  const countdown = getCountdown(event, clock);
+  const countdown = useMemo(() => getCountdown(event, clock), [event, clock]);
   const items = useMemo(() => buildTimeline(view, changes), [view, changes]);
   const dates = useMemo(() => listDayTabs(event, items), [event, items]);
   const date = dates.includes(chosenDate) ? chosenDate : getDefaultDayTab(event, dates, clock.now);

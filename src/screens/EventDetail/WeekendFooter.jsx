@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ICON_BY_VEHICLE_KIND } from '../../components/entityIcons';
@@ -10,7 +11,7 @@ import { formatMemberNames } from '../../i18n/memberNames';
 import { spacing } from '../../theme';
 
 /** What holds for the whole weekend: the venue, the user's own travel, and the team's vehicles. */
-export function WeekendFooter({ view, isViewAs }) {
+export const WeekendFooter = memo(function Footer({ view, isViewAs }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { event, vehicles, memberships } = view;
@@ -53,7 +54,7 @@ export function WeekendFooter({ view, isViewAs }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.lg, paddingTop: spacing.lg },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountdownLabel } from '../../components/CountdownLabel';
 import { HeroPanel } from '../../components/HeroPanel';
@@ -10,7 +11,7 @@ import { getVenueAndDates } from '../../i18n/rowTitles';
 import { spacing } from '../../theme';
 import { NextItemCard } from './NextItemCard';
 
-export function WeekendHero({ view, items, countdown, paddingTop }) {
+export const WeekendHero = memo(function Hero({ view, items, countdown, paddingTop }) {
   const navigation = useNavigation();
   const { event, team } = view;
   const isCancelled = countdown.state === 'cancelled';
@@ -36,7 +37,7 @@ export function WeekendHero({ view, items, countdown, paddingTop }) {
       {!isCancelled && <NextItemCard event={event} items={items} />}
     </HeroPanel>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hero: { paddingBottom: spacing.lg },

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
@@ -105,7 +105,7 @@ export function ReviewList({ eventDetail, review, shownRows, onEdit }) {
   };
 
   return (
-    <FlashList
+    <List
       data={listReviewItems(review, shownRows, event.venueTz, { areLinesShown, areHeadingsShown })}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
@@ -114,7 +114,6 @@ export function ReviewList({ eventDetail, review, shownRows, onEdit }) {
       )}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ICON_BY_TRAVEL_MODE } from '../../components/entityIcons';
@@ -12,7 +13,14 @@ import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 const MARK_SIZE = 12;
 
 /** A `Day` of the grid. It lies under the week's bars. */
-export function DayCell({ day: { date, hasConflict, travelMode }, isToday, isInMonth, onPress }) {
+export const DayCell = memo(function Cell({
+  date,
+  hasConflict,
+  travelMode,
+  isToday,
+  isInMonth,
+  onOpen,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const dateColor = isInMonth ? 'text' : 'textMuted';
@@ -27,7 +35,7 @@ export function DayCell({ day: { date, hasConflict, travelMode }, isToday, isInM
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       accessibilityHint={t('planner.day.hint')}
-      onPress={onPress}
+      onPress={() => onOpen('BlockEditor', { date })}
       style={styles.cell}
     >
       <View style={[styles.date, isToday && styles.today]}>
@@ -39,17 +47,19 @@ export function DayCell({ day: { date, hasConflict, travelMode }, isToday, isInM
           {formatDate(date, 'day')}
         </Text>
       </View>
-      <View style={styles.marks}>
-        {hasConflict && (
-          <Icon source={TriangleAlert} color="danger" size={MARK_SIZE} strokeWidth={2.4} />
-        )}
-        {travelMode && (
-          <Icon source={ICON_BY_TRAVEL_MODE[travelMode]} color="textMuted" size={MARK_SIZE} />
-        )}
-      </View>
+      {(hasConflict || Boolean(travelMode)) && (
+        <View style={styles.marks}>
+          {hasConflict && (
+            <Icon source={TriangleAlert} color="danger" size={MARK_SIZE} strokeWidth={2.4} />
+          )}
+          {travelMode && (
+            <Icon source={ICON_BY_TRAVEL_MODE[travelMode]} color="textMuted" size={MARK_SIZE} />
+          )}
+        </View>
+      )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(colors => ({
   cell: { flex: 1, alignItems: 'center', paddingTop: spacing.xs },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -21,12 +22,15 @@ export function MonthGrid({ month, today, weeks, onStep }) {
   const spareWidth = Math.max(width - DAYS_PER_WEEK * MIN_TOUCH_SIZE, 0);
   const paddingHorizontal = Math.min(spareWidth / 2, MAX_SIDE_PADDING);
 
-  const openRoute = (routeName, params) => {
-    // The day under the pointer moves with it, so the end of a swipe can also arrive as a press.
-    if (!isSliding()) {
-      navigation.navigate(routeName, params);
-    }
-  };
+  const openRoute = useCallback(
+    (routeName, params) => {
+      // The day under the pointer moves with it, so the end of a swipe can also arrive as a press.
+      if (!isSliding()) {
+        navigation.navigate(routeName, params);
+      }
+    },
+    [isSliding, navigation],
+  );
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">

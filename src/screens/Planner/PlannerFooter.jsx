@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Flag from 'lucide-react-native/icons/flag';
 import Plane from 'lucide-react-native/icons/plane';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
@@ -12,7 +13,7 @@ import { formatDate } from '../../domain/dateFormat.js';
 import { spacing } from '../../theme';
 
 /** The ways to add to `month`, under a hint while it `isEmpty`. */
-export function PlannerFooter({ month, today, isEmpty }) {
+export const PlannerFooter = memo(function Footer({ month, today, isEmpty }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const date = getMonth(today) === month ? today : getMonthRange(month).startDate;
@@ -46,7 +47,7 @@ export function PlannerFooter({ month, today, isEmpty }) {
       </ListGroup>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { gap: spacing.md, paddingTop: spacing.sm },

@@ -47,10 +47,10 @@ export function WeekRow({ week, month, today, onOpen }) {
       {week.days.map((day, columnIndex) => (
         <DayCell
           key={columnIndex}
-          day={day}
+          {...day}
           isToday={day.date === today}
           isInMonth={getMonth(day.date) === month}
-          onPress={() => onOpen('BlockEditor', { date: day.date })}
+          onOpen={onOpen}
         />
       ))}
       {week.bars

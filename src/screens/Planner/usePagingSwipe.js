@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -29,5 +30,7 @@ export function usePagingSwipe(onStep) {
     },
   });
 
-  return { panGesture, slideStyle, isSliding: () => translateX.get() !== 0 };
+  const isSliding = useCallback(() => translateX.get() !== 0, [translateX]);
+
+  return { panGesture, slideStyle, isSliding };
 }

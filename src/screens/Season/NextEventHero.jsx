@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CountdownLabel } from '../../components/CountdownLabel';
@@ -10,7 +11,7 @@ import { getVenueAndDates } from '../../i18n/rowTitles';
 import { spacing } from '../../theme';
 import { NextStepLine } from './NextStepLine';
 
-export function NextEventHero({ event, countdown }) {
+export const NextEventHero = memo(function Hero({ event, countdown }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isUpcoming = countdown.state === 'upcoming';
@@ -45,7 +46,7 @@ export function NextEventHero({ event, countdown }) {
       </HeroPanel>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   labelRow: {

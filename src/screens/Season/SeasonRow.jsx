@@ -20,7 +20,7 @@ export const SeasonRow = memo(({ row }) => {
   }
 });
 
-function MonthRow({ month, trackDayCount }) {
+const MonthRow = memo(function Month({ month, trackDayCount }) {
   const { t } = useTranslation();
   const isThisYear = useToday().slice(0, 4) === month.slice(0, 4);
   return (
@@ -30,7 +30,7 @@ function MonthRow({ month, trackDayCount }) {
       style={styles.month}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   month: { paddingTop: spacing.md, paddingBottom: spacing.sm },

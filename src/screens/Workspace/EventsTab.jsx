@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import History from 'lucide-react-native/icons/history';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
@@ -9,6 +8,7 @@ import { Badge } from '../../components/Badge';
 import { Chip, ChipRow } from '../../components/Chip';
 import { DatedRow } from '../../components/DatedRow';
 import { EventCard } from '../../components/EventCard';
+import { List } from '../../components/List';
 import { useListContentStyle } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
@@ -78,13 +78,12 @@ export function EventsTab({ schedule: { today, events, conflicts }, onAdd }) {
           </ChipRow>
         </View>
       )}
-      <FlashList
+      <List
         key={String(isPastShown)}
         data={buildListItems(isPastShown ? pastEvents : upcomingEvents)}
         keyExtractor={item => item.id}
         getItemType={item => (item.eventCount ? 'heading' : 'event')}
         renderItem={renderItem}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={listContentStyle}
         refreshControl={<SyncRefreshControl />}
         ListEmptyComponent={

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { Badge, QueuedBadge } from '../../components/Badge';
 import { CardRow } from '../../components/CardRow';
 import { ICON_BY_VEHICLE_KIND } from '../../components/entityIcons';
 import { Icon } from '../../components/Icon';
+import { List } from '../../components/List';
 import { useListContentStyle } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
@@ -39,12 +39,11 @@ export function VehiclesTab({ teamDetail, schedule, onAdd }) {
   }
 
   return (
-    <FlashList
+    <List
       data={buildListItems(teamDetail.vehicles)}
       keyExtractor={item => item.id}
       getItemType={item => (item.isHeading ? 'heading' : 'vehicle')}
       renderItem={renderItem}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={listContentStyle}
       refreshControl={<SyncRefreshControl />}
     />
