@@ -1,4 +1,4 @@
-import { writeStoredAccount, writeTokenPair } from '../../src/auth/authStorage';
+import { writeStoredAccount, writeTokenPair } from '../../src/auth/authStorage.js';
 import { signIn } from './account.mjs';
 
 /**

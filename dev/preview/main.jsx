@@ -32,4 +32,6 @@ showNoticeWhileDatabaseIsLocked(services.sqlite);
 // For end-to-end tests and the browser console.
 window.preview = { services, setFontScale };
 
+// The start of the benchmark's mount time.
+performance.mark('mount');
 createRoot(document.getElementById('root')).render(<App services={services} />);

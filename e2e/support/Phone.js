@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
-import { storeSignIn } from '../../dev/api/storeSignIn';
-import { findAccessibilityViolations } from './accessibility';
-import { captureScreenshots, PHONE_VIEWPORT } from './screenshots';
+import { storeSignIn } from '../../dev/api/storeSignIn.js';
+import { findAccessibilityViolations } from './accessibility.js';
+import { captureScreenshots, PHONE_VIEWPORT } from './screenshots.js';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 

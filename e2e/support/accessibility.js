@@ -1,5 +1,5 @@
 import axe from 'axe-core';
-import { waitUntilSettled } from './waitUntilSettled';
+import { waitUntilSettled } from './waitUntilSettled.js';
 
 const AXE_OPTIONS = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],

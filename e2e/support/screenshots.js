@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/paths.cjs';
-import { findAccessibilityViolations } from './accessibility';
-import { waitUntilSettled } from './waitUntilSettled';
+import { findAccessibilityViolations } from './accessibility.js';
+import { waitUntilSettled } from './waitUntilSettled.js';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
