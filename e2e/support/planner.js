@@ -1,4 +1,4 @@
-import { fillField, pickValue } from './controls';
+import { fillField, pickValue } from './controls.js';
 
 export function openPlanner(page) {
   return page.getByRole('tab', { name: 'Planner' }).click();
