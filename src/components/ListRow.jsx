@@ -32,7 +32,7 @@ export function ListRow({
     <Container onPress={onPress} style={[styles.row, style]} {...touchableProps}>
       {icon ? <Icon source={icon} color={color} /> : leading}
       <View style={[styles.content, isLargeText && styles.stackedContent]}>
-        <View style={!isLargeText && styles.titles}>
+        <View style={isLargeText ? styles.stackedTitles : styles.titles}>
           <Text variant="control" color={color}>
             {title}
           </Text>
@@ -109,6 +109,7 @@ const useStyles = createStyleHook(colors => ({
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedContent: { flexDirection: 'column', alignItems: 'flex-start', gap: spacing.xs },
   titles: { flex: 1 },
+  stackedTitles: { alignSelf: 'stretch' },
   value: { maxWidth: '50%', textAlign: 'right' },
   checkbox: {
     width: 22,

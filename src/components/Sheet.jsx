@@ -52,7 +52,7 @@ export function Sheet({
         style={[
           styles.sheet,
           !isScrollable && styles.fullHeight,
-          { marginTop: insets.top + spacing.sm },
+          { marginTop: insets.top + spacing.xs },
           slideStyle,
         ]}
       >

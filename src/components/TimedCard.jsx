@@ -19,7 +19,7 @@ export function TimedCard({
   const isLargeText = useIsLargeText();
   return (
     <Card onPress={onPress} style={[styles.card, isLargeText && styles.stackedCard]}>
-      <View style={styles.times}>
+      <View style={isLargeText ? styles.timeLine : styles.timeColumn}>
         <Text variant="time">{startText}</Text>
         {Boolean(endText) && (
           <Text variant="caption" color="textMuted">
@@ -49,7 +49,8 @@ export function TimedCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md },
   stackedCard: { flexDirection: 'column', gap: spacing.xs },
-  times: { minWidth: 56, gap: spacing.xxs },
+  timeColumn: { minWidth: 56, gap: spacing.xxs },
+  timeLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: spacing.sm },
   texts: { gap: spacing.xxs },
   fill: { flex: 1 },
   badges: { marginTop: spacing.xs },

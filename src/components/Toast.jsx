@@ -1,12 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { createStyleHook, radii, spacing, ThemeProvider } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useBottomBarHeight } from './toastClearance';
 import { useAnnouncement } from './useAnnouncement';
 
 const SHORT_DURATION_MS = 3000;
@@ -22,18 +24,32 @@ export function showToast(toast) {
   Toast.show({ type: 'message', props: toast, visibilityTime });
 }
 
-/** Draws the toasts. Mounted once, after the navigator. */
+/** Draws the toasts above the tab bar, footer and keyboard. Mounted once, after the navigator. */
 export function ToastHost() {
-  const { top } = useSafeAreaInsets();
   return (
     <ThemeProvider scheme="dark">
-      <Toast type="message" config={TOAST_CONFIG} topOffset={top + spacing.xs} />
+      <Toast
+        type="message"
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={0}
+        avoidKeyboard={false}
+      />
     </ThemeProvider>
   );
 }
 
+// The library fixes its offset when a toast is shown, and tracks the keyboard on iOS only.
+function useToastMargin() {
+  const { bottom } = useSafeAreaInsets();
+  const barHeight = useBottomBarHeight();
+  const keyboardHeight = useKeyboardState(state => state.height);
+  return keyboardHeight + Math.max(barHeight, bottom) + spacing.sm;
+}
+
 function ToastCard({ message, isError, action }) {
   const styles = useStyles();
+  const marginBottom = useToastMargin();
   useAnnouncement(message);
 
   const handleAction = () => {
@@ -42,7 +58,7 @@ function ToastCard({ message, isError, action }) {
   };
 
   return (
-    <View role="alert" style={styles.card}>
+    <View role="alert" style={[styles.card, { marginBottom }]}>
       <Icon
         source={isError ? TriangleAlert : CircleCheck}
         color={isError ? 'warning' : 'success'}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
+import { useBottomBarLayout } from '../components/toastClearance';
 import { Touchable } from '../components/Touchable';
 import { useInvites } from '../hooks/useInvites';
 import { createStyleHook, radii, spacing, ThemeProvider } from '../theme';
@@ -20,10 +21,15 @@ const TAB_BY_ROUTE_NAME = {
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const handleLayout = useBottomBarLayout();
   const inviteCount = useInvites().data?.length ?? 0;
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={handleLayout}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       <ThemeProvider scheme="dark">
         {state.routes.map((route, routeIndex) => (
           <TabButton

@@ -26,6 +26,7 @@ export function DateField({ dateStyle = 'full', pickerDefault, ...fieldProps }) 
       mode="date"
       icon={width >= MIN_ICON_SCREEN_WIDTH ? CalendarDays : null}
       placeholder={t('common.chooseDate')}
+      requiredMessage={t('validation.dateRequired')}
       pickerDefault={pickerDefault || getLocalDate(clock.getNow(), clock.getTimeZone())}
       formatValue={date => formatDate(date, dateStyle)}
       {...fieldProps}
@@ -41,6 +42,7 @@ export function TimeField({ pickerDefault, ...fieldProps }) {
       mode="time"
       icon={Clock}
       placeholder={t('common.chooseTime')}
+      requiredMessage={t('validation.timeRequired')}
       pickerDefault={pickerDefault || DEFAULT_PICKER_TIME}
       formatValue={time => time}
       {...fieldProps}

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { Button } from '../Button';
 import { useConfirm } from '../Confirmation';
 import { Sheet } from '../Sheet';
+import { Text } from '../Text';
 import { useDiscardPrompt } from './useDiscardPrompt';
 import { useSubmitError } from './useSubmitError';
 
@@ -37,7 +39,7 @@ export function EditorSheet({
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { haptics } = useServices();
-  const { errors, isDirty, isSubmitting } = useFormState({ control: form.control });
+  const { errors, isDirty, isSubmitting, isSubmitted } = useFormState({ control: form.control });
   const runSingleFlight = useSingleFlight();
   const runWithoutPrompt = useDiscardPrompt(isDirty);
   const { errorNotice, catchSubmitError } = useSubmitError(form, fieldByErrorCode);
@@ -67,6 +69,12 @@ export function EditorSheet({
   const footer = (
     <>
       {errorNotice}
+      {/* The field that disables Save may be scrolled out of view. */}
+      {isSubmitted && hasFieldError && (
+        <Text variant="captionStrong" color="danger" style={styles.errorSummary}>
+          {t('validation.summary')}
+        </Text>
+      )}
       <Button
         label={saveLabel ?? t('common.save')}
         isDisabled={hasFieldError}
@@ -95,3 +103,7 @@ export function EditorSheet({
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  errorSummary: { textAlign: 'center' },
+});

@@ -8,10 +8,15 @@ import { Touchable } from '../Touchable';
 import { FieldFrame } from './FieldFrame';
 import { useFieldStyles } from './useFieldStyles';
 
-/** A field that shows `valueText`, or else `placeholder`, and opens a picker when pressed. */
+/**
+ * A field that shows `valueText`, or else `placeholder`, and opens a picker when pressed. While it
+ * is empty, `requiredMessage` replaces `errorMessage`.
+ */
 export function PickerField({
   valueText,
   placeholder,
+  errorMessage,
+  requiredMessage = errorMessage,
   icon = ChevronDown,
   onPress,
   ...frameProps
@@ -26,11 +31,14 @@ export function PickerField({
   };
 
   return (
-    <FieldFrame {...frameProps}>
+    <FieldFrame
+      errorMessage={errorMessage && (valueText ? errorMessage : requiredMessage)}
+      {...frameProps}
+    >
       <Touchable
         aria-label={t('common.fieldValue', { label: frameProps.label, value: shownText })}
         onPress={handlePress}
-        style={[fieldStyles.box, Boolean(frameProps.errorMessage) && fieldStyles.invalid]}
+        style={[fieldStyles.box, Boolean(errorMessage) && fieldStyles.invalid]}
       >
         <Text
           variant={valueText ? 'control' : 'body'}

@@ -33,6 +33,7 @@ export function TimeZoneField({ name, date, ...pickerProps }) {
         icon={Globe}
         valueText={valueText}
         placeholder={t('common.timeZone.choose')}
+        requiredMessage={t('validation.timeZoneRequired')}
         errorMessage={fieldState.error?.message}
         onPress={() => setIsPicking(true)}
         {...pickerProps}
