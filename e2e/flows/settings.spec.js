@@ -88,6 +88,16 @@ test('home time keeps the venue’s day tab and marks the next date', async ({
 
   await expect(getTimelineRows(page)).toContainText('05:00 +1');
   await expect(page.getByText('Home time, Brussels · UTC+1')).toBeVisible();
+
+  await getTimelineRows(page).click();
+  await page.getByRole('button', { name: 'Running late?' }).click();
+  await expect(page.getByRole('checkbox', { name: '05:15 +1, was 05:00 +1' })).toBeVisible();
+  await page.getByRole('dialog', { name: 'Running late?' }).getByLabel('Close').click();
+
+  await page.getByRole('button', { name: 'Edit event' }).click();
+  await page.getByRole('button', { name: /^Track sessions/ }).click();
+  await page.getByRole('tab', { name: 'Sat 21' }).click();
+  await expect(getTimelineRows(page)).toContainText('05:00 +1');
 });
 
 test('signing out warns about an unsent change, then erases the phone', async ({

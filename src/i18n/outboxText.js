@@ -1,4 +1,5 @@
 // Puts an `OutboxEntry` into the user's words.
+import { getZoneCity } from '../domain/time.js';
 import { formatFieldValue } from './fieldText';
 import { i18n } from './i18n';
 import { getItemTitle, getLegTitle } from './rowTitles';
@@ -40,6 +41,14 @@ export function listEntryLines({ operation, fields, subject, title, timeZone }) 
         value: formatFieldValue({ ...subject, ...fields }, field, timeZone ?? 'UTC'),
       }),
     );
+}
+
+/** Names the zone of an entry's start or end; null when it changes neither. */
+export function getEntryZoneNote({ fields }, { timeZone, isHomeTime }) {
+  if (!timeZone || !(fields.startsAt || fields.endsAt)) {
+    return null;
+  }
+  return i18n.t(isHomeTime ? 'sync.homeTime' : 'sync.trackTime', { city: getZoneCity(timeZone) });
 }
 
 /** Why the change is not saved; null while it simply waits for a connection. */

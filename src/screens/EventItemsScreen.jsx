@@ -15,10 +15,11 @@ import { formatDate } from '../domain/dateFormat.js';
 import {
   buildTimeline,
   listDayItems,
-  listDayOffsets,
   listDayTabs,
   ROWS_KEY_BY_ENTITY,
 } from '../domain/timeline.js';
+import { useDisplayZone } from '../hooks/useDisplayZone';
+import { formatDayZone } from '../i18n/itemTime';
 import { ItemCard } from './EventItems/ItemCard';
 import { useOpenDay } from './EventItems/useOpenDay';
 
@@ -41,7 +42,7 @@ function EventItems({ eventDetail, entity }) {
   const rows = eventDetail[ROWS_KEY_BY_ENTITY[entity]];
   const [date, setDate] = useOpenDay({ event, dayTabs, rows });
   const items = listDayItems(timeline, { date }).filter(item => item.entity === entity);
-  const offsets = listDayOffsets(date, { venueTz: event.venueTz, timeZone: event.venueTz });
+  const displayZone = useDisplayZone(event.venueTz);
   const context = team ? 'team' : 'personal';
   const canPaste = entity === 'session';
   const pasteLabel = t('event.overview.pasteTimetable');
@@ -63,7 +64,7 @@ function EventItems({ eventDetail, entity }) {
         onChange={setDate}
       />
       <Text variant="caption" color="textMuted">
-        {t('event.item.trackTime', { offset: offsets.join(', ') })}
+        {formatDayZone(date, { venueTz: event.venueTz, ...displayZone })}
       </Text>
     </>
   );
@@ -93,6 +94,7 @@ function EventItems({ eventDetail, entity }) {
         <ItemCard
           item={item}
           date={date}
+          timeZone={displayZone.timeZone}
           eventDetail={eventDetail}
           onPress={() => openEditor({ itemId: item.id })}
         />

@@ -44,7 +44,7 @@ export function NextItemCard({ event, items }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { now } = useNow();
-  const { timeZone } = useDisplayZone(event.venueTz);
+  const { timeZone, isHomeTime } = useDisplayZone(event.venueTz);
   const { primary, secondary } = findNextItems(items, now);
 
   if (!primary) {
@@ -71,9 +71,16 @@ export function NextItemCard({ event, items }) {
             </Text>
           )}
         </View>
-        <Text variant={time.includes(' ') ? 'subheading' : 'title'} style={styles.time}>
-          {time}
-        </Text>
+        <View style={!isLargeText && styles.timeColumn}>
+          <Text variant={time.includes(' ') ? 'subheading' : 'title'} style={styles.time}>
+            {time}
+          </Text>
+          {isHomeTime && (
+            <Text variant="label" color="textMuted">
+              {t('weekend.next.homeTime')}
+            </Text>
+          )}
+        </View>
       </View>
       {secondary && (
         <View style={styles.secondary}>
@@ -99,6 +106,7 @@ const useStyles = createStyleHook(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { gap: spacing.xxs },
   flexible: { flex: 1 },
+  timeColumn: { alignItems: 'flex-end' },
   time: { fontVariant: typography.time.fontVariant },
   secondary: {
     marginTop: spacing.sm,

@@ -4,24 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getZoneCity } from '../../domain/time.js';
-import { listDayOffsets } from '../../domain/timeline.js';
 import { useDisplayZone } from '../../hooks/useDisplayZone';
+import { formatDayZone } from '../../i18n/itemTime';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme';
 
 /** Names the zone of the day's times, beside the "Only mine" filter. */
 export function TimelineToolbar({ venueTz, date, canFilter, isOnlyMine, onOnlyMineChange }) {
   const { t } = useTranslation();
-  const { timeZone, isHomeTime } = useDisplayZone(venueTz);
-  const [before, after] = listDayOffsets(date, { venueTz, timeZone });
-  const offset = after ? t('weekend.offsetChange', { before, after }) : before;
+  const displayZone = useDisplayZone(venueTz);
 
   return (
     <View style={styles.toolbar}>
       <Text variant="caption" color="textMuted" style={styles.zone}>
-        {isHomeTime
-          ? t('weekend.homeTime', { city: getZoneCity(timeZone), offset })
-          : t('weekend.trackTime', { offset })}
+        {formatDayZone(date, { venueTz, ...displayZone })}
       </Text>
       {canFilter && (
         <Touchable

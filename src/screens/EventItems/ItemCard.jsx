@@ -6,11 +6,11 @@ import { formatTabTime } from '../../domain/timeline.js';
 import { formatAbsentCrew, formatMemberNames } from '../../i18n/memberNames';
 import { getItemTitle } from '../../i18n/rowTitles';
 
-/** A `TimelineItem` on the tab of `date`, in track time. */
-export function ItemCard({ item, date, eventDetail, onPress }) {
+/** A `TimelineItem` on the tab of `date`, with its times in `timeZone`. */
+export function ItemCard({ item, date, timeZone, eventDetail, onPress }) {
   const { t } = useTranslation();
-  const { event, team, memberships } = eventDetail;
-  const timeOptions = { timeZone: event.venueTz, tabDate: date };
+  const { team, memberships } = eventDetail;
+  const timeOptions = { timeZone, tabDate: date };
   const assigneeIds = item.assigneeIds ?? [];
   const duration = item.endsAt && formatDuration(getMinutesBetween(item.startsAt, item.endsAt));
   const assignees = formatMemberNames(memberships, assigneeIds) || t('event.crew.whole');

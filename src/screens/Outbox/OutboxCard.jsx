@@ -5,11 +5,13 @@ import { Card } from '../../components/Card';
 import { useConfirm } from '../../components/Confirmation';
 import { showErrorToast } from '../../components/showErrorToast';
 import { Text } from '../../components/Text';
+import { useDisplayZone } from '../../hooks/useDisplayZone';
 import { useOutboxActions } from '../../hooks/useOutboxActions';
 import {
   getEntryContext,
   getEntryReason,
   getEntryTitle,
+  getEntryZoneNote,
   listEntryLines,
 } from '../../i18n/outboxText';
 import { spacing } from '../../theme';
@@ -18,7 +20,11 @@ export function OutboxCard({ entry }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { applyAgain, discard } = useOutboxActions();
-  const lines = listEntryLines(entry);
+  const displayZone = useDisplayZone(entry.timeZone);
+  const lines = [
+    ...listEntryLines({ ...entry, timeZone: displayZone.timeZone }),
+    getEntryZoneNote(entry, displayZone),
+  ].filter(Boolean);
   const reason = getEntryReason(entry);
 
   const handleDiscard = async () => {

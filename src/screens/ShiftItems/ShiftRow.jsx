@@ -7,7 +7,7 @@ import { formatTabTime } from '../../domain/timeline.js';
 import { getItemTitle } from '../../i18n/rowTitles';
 import { spacing } from '../../theme';
 
-/** An item with its start before and after the move, in track time. */
+/** An item with its start before and after the move, in `timeZone`. */
 export function ShiftRow({ item, timeZone, minuteCount, isChecked, onPress }) {
   const { t } = useTranslation();
   const title = getItemTitle(item);

@@ -13,6 +13,7 @@ import { formatDate, formatDuration } from '../../domain/dateFormat.js';
 import { listDefaultShiftIds, shiftItemTimes } from '../../domain/shiftItemTimes.js';
 import { toggleIds } from '../../domain/toggleIds.js';
 import { useAction } from '../../hooks/useAction';
+import { useDisplayZone } from '../../hooks/useDisplayZone';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../i18n/messages';
@@ -28,6 +29,7 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
   const saveChanges = useSaveChanges();
   const saveImmediately = useImmediateSave();
   const { haptics } = useServices();
+  const { timeZone, isHomeTime } = useDisplayZone(event.venueTz);
   const [minuteCount, setMinuteCount] = useState(DEFAULT_MINUTES);
   const [checkedIds, setCheckedIds] = useState(() => listDefaultShiftIds(sameDayItems));
   const [shownDayCount, setShownDayCount] = useState(0);
@@ -61,7 +63,7 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
     <ShiftRow
       key={item.id}
       item={item}
-      timeZone={event.venueTz}
+      timeZone={timeZone}
       minuteCount={minuteCount}
       isChecked={checkedIds.includes(item.id)}
       onPress={() => setCheckedIds(toggleIds(checkedIds, [item.id]))}
@@ -91,7 +93,9 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
       onClose={() => navigation.goBack()}
     >
       <MinuteStepper minuteCount={minuteCount} onChange={setMinuteCount} />
-      <ListGroup label={t('timetable.shift.whatMoves')}>{sameDayItems.map(renderRow)}</ListGroup>
+      <ListGroup label={t('timetable.shift.whatMoves', { context: isHomeTime ? 'home' : 'track' })}>
+        {sameDayItems.map(renderRow)}
+      </ListGroup>
       {laterDates.slice(0, shownDayCount).map(date => (
         <ListGroup key={date} label={formatDate(date, 'weekdayDayMonth')}>
           {laterItems.filter(item => item.startDate === date).map(renderRow)}
