@@ -15,3 +15,10 @@ export function getLegTitle(leg) {
 export function getVenueAndDates(event) {
   return [event.venueName, formatDateRange(event)].filter(Boolean).join(' · ');
 }
+
+/** `No. 27` for a race number, and any other number or plate as it was typed. */
+export function formatPlateOrNumber({ kind, plateOrNumber }) {
+  return kind === 'racecar' && /^\d+$/.test(plateOrNumber)
+    ? i18n.t('workspace.vehicle.raceNumber', { number: plateOrNumber })
+    : plateOrNumber;
+}

@@ -76,6 +76,9 @@ function CrewForm({ eventDetail }) {
           ...members.filter(({ id }) => !initialIds.has(id)),
         ]}
         extraShortcuts={previousCrewShortcut ? [previousCrewShortcut] : []}
+        queuedIds={eventDetail.assignments
+          .filter(({ isQueued }) => isQueued)
+          .map(({ membershipId }) => membershipId)}
         selectedIds={field.value}
         onChange={field.onChange}
         footer={

@@ -17,6 +17,7 @@ import { getOverlap } from '../domain/calendarDate.js';
 import { toggleIds } from '../domain/toggleIds.js';
 import { useEvents } from '../hooks/useEvents';
 import { formatMemberNames } from '../i18n/memberNames';
+import { formatPlateOrNumber } from '../i18n/rowTitles';
 import { spacing } from '../theme';
 
 /** The team's vehicles, ticked when they go to this event. Params: `eventId`. */
@@ -49,7 +50,7 @@ function EventVehicles({ eventDetail: { event, vehicles, memberships } }) {
     const isGoing = vehicle.eventIds.includes(event.id);
     const details = [
       t(`event.vehicles.${vehicle.kind}`),
-      vehicle.plateOrNumber,
+      formatPlateOrNumber(vehicle),
       formatMemberNames(memberships, [vehicle.driverMembershipId]),
     ];
     return (

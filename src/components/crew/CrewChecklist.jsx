@@ -4,7 +4,7 @@ import { getBusyRangesByUserId, groupByJobTitle } from '../../domain/eventCrew.j
 import { getMemberName, MIN_SEARCHABLE_COUNT, searchMembers } from '../../domain/members.js';
 import { toggleIds } from '../../domain/toggleIds.js';
 import { useBusyRanges } from '../../hooks/useBusyRanges';
-import { Badge } from '../Badge';
+import { Badge, QueuedBadge } from '../Badge';
 import { Chip, ChipRow } from '../Chip';
 import { CheckRow } from '../ListRow';
 import { SearchableList } from '../SearchableList';
@@ -15,6 +15,7 @@ import { SearchableList } from '../SearchableList';
  *
  * @param {object} props
  * @param {{ label: string, membershipIds: string[] }[]} [props.extraShortcuts]
+ * @param {string[]} [props.queuedIds] Memberships whose assignment the server has not yet accepted.
  * @param {(membership: object) => string | undefined} [props.getRemark] Follows the job title.
  */
 export function CrewChecklist({
@@ -24,6 +25,7 @@ export function CrewChecklist({
   shortcutMembers = memberships,
   extraShortcuts = [],
   getRemark,
+  queuedIds = [],
   selectedIds,
   onChange,
   footer,
@@ -49,11 +51,11 @@ export function CrewChecklist({
         title={getMemberName(membership)}
         subtitle={details.filter(Boolean).join(' · ')}
         badge={
-          busyDates ? (
-            <Badge tone="danger" label={t('event.crew.busy')} />
-          ) : (
-            membership.status === 'invited' && <Badge label={t('event.crew.invited')} />
-          )
+          <>
+            {Boolean(busyDates) && <Badge tone="danger" label={t('event.crew.busy')} />}
+            {membership.status === 'invited' && <Badge label={t('event.crew.invited')} />}
+            {queuedIds.includes(membership.id) && <QueuedBadge />}
+          </>
         }
         isChecked={selection.has(membership.id)}
         onPress={() => onChange(toggleIds(selectedIds, [membership.id]))}

@@ -9,7 +9,7 @@ import { formatDate, formatDateTime } from '../../domain/dateFormat.js';
 import { getLocalDate } from '../../domain/time.js';
 import { formatTabTime } from '../../domain/timeline.js';
 import { useDateClock } from '../../hooks/useDateClock';
-import { getLegTitle } from '../../i18n/rowTitles';
+import { formatPlateOrNumber, getLegTitle } from '../../i18n/rowTitles';
 import { spacing, useIsLargeText } from '../../theme';
 import { LogisticsCard } from './LogisticsCard';
 
@@ -67,7 +67,7 @@ export const LogisticsCards = memo(function Cards({ view, changes }) {
     icon: ICON_BY_VEHICLE_KIND[vehicle.kind],
     label: t('weekend.vehicle.yours'),
     title: vehicle.label,
-    lines: [t(`weekend.vehicle.kind.${vehicle.kind}`), vehicle.plateOrNumber],
+    lines: [t(`weekend.vehicle.kind.${vehicle.kind}`), formatPlateOrNumber(vehicle)],
   });
 
   const cards = [

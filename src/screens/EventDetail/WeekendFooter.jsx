@@ -4,10 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { QueuedBadge } from '../../components/Badge';
 import { ICON_BY_VEHICLE_KIND } from '../../components/entityIcons';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { formatMemberNames } from '../../i18n/memberNames';
+import { formatPlateOrNumber } from '../../i18n/rowTitles';
 import { spacing } from '../../theme';
 
 /** What holds for the whole weekend: the venue, the user's own travel, and the team's vehicles. */
@@ -19,7 +21,7 @@ export const WeekendFooter = memo(function Footer({ view, isViewAs }) {
   const getVehicleSubtitle = vehicle => {
     const name = formatMemberNames(memberships, [vehicle.driverMembershipId]);
     const driverText = name && t('weekend.vehicle.driver', { name });
-    return [vehicle.plateOrNumber, driverText].filter(Boolean).join(' · ');
+    return [formatPlateOrNumber(vehicle), driverText].filter(Boolean).join(' · ');
   };
 
   return (
@@ -48,6 +50,7 @@ export const WeekendFooter = memo(function Footer({ view, isViewAs }) {
               icon={ICON_BY_VEHICLE_KIND[vehicle.kind]}
               title={vehicle.label}
               subtitle={getVehicleSubtitle(vehicle)}
+              badge={vehicle.isQueued && <QueuedBadge />}
             />
           ))}
         </ListGroup>

@@ -8,12 +8,16 @@ import { TeamLabel } from '../../components/TeamDot';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getVenueAndDates } from '../../i18n/rowTitles';
-import { spacing } from '../../theme';
+import { spacing, useIsLargeText } from '../../theme';
 import { NextStepLine } from './NextStepLine';
+
+// A longer name is set smaller, so that its words fit beside the day count at 320 points.
+const MAX_HEADING_LENGTH = 28;
 
 export const NextEventHero = memo(function Hero({ event, countdown }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const isUpcoming = countdown.state === 'upcoming';
   const label = t(countdown.state === 'live' ? 'season.hero.live' : 'season.hero.next', {
     team: event.team?.name ?? t('common.personal'),
@@ -26,15 +30,18 @@ export const NextEventHero = memo(function Hero({ event, countdown }) {
           <TeamLabel colour={event.team?.colour} label={label} />
           {!isUpcoming && <CountdownLabel countdown={countdown} />}
         </View>
-        <View style={styles.summary}>
-          <View style={styles.titles}>
-            <Text variant="heading" numberOfLines={3}>
+        <View style={!isLargeText && styles.summary}>
+          <View style={[styles.titles, !isLargeText && styles.flexible]}>
+            <Text
+              variant={event.name.length > MAX_HEADING_LENGTH ? 'subheading' : 'heading'}
+              numberOfLines={3}
+            >
               {event.name}
             </Text>
             <Text color="textMuted">{getVenueAndDates(event)}</Text>
           </View>
           {isUpcoming && (
-            <View style={styles.dayCount}>
+            <View style={isLargeText ? styles.dayCountLine : styles.dayCount}>
               <Text variant="display">{countdown.dayCount}</Text>
               <Text variant="label" maxFontSizeMultiplier={1.3}>
                 {t('season.hero.days', { count: countdown.dayCount })}
@@ -56,6 +63,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   summary: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md, marginTop: spacing.xs },
-  titles: { flex: 1, gap: spacing.xxs, paddingTop: spacing.sm },
+  titles: { gap: spacing.xxs, paddingTop: spacing.sm },
+  flexible: { flex: 1 },
+  dayCountLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   dayCount: { alignItems: 'flex-end' },
 });

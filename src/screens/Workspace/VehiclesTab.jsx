@@ -14,6 +14,7 @@ import { EmptyTab } from '../../components/team/EmptyTab';
 import { formatDateRange } from '../../domain/dateFormat.js';
 import { getMemberName } from '../../domain/members.js';
 import { findVehicleOverlap, selectEvents } from '../../domain/vehicles.js';
+import { formatPlateOrNumber } from '../../i18n/rowTitles';
 import { radii, spacing, useTeamColors } from '../../theme';
 
 function buildListItems(vehicles) {
@@ -57,11 +58,8 @@ function VehicleCard({ vehicle, teamDetail: { team, memberships }, schedule: { t
   const driver = memberships.find(member => member.id === vehicle.driverMembershipId);
   const vehicleEvents = selectEvents(events, vehicle.eventIds);
   const overlap = findVehicleOverlap(vehicleEvents, today);
-  const isRaceNumber = vehicle.kind === 'racecar' && /^\d+$/.test(vehicle.plateOrNumber);
   const details = [
-    isRaceNumber
-      ? t('workspace.vehicle.raceNumber', { number: vehicle.plateOrNumber })
-      : vehicle.plateOrNumber,
+    formatPlateOrNumber(vehicle),
     driver ? getMemberName(driver) : t('workspace.vehicle.noDriver'),
     t('teams.eventCount', { count: vehicleEvents.length }),
   ];
