@@ -175,7 +175,7 @@ test.describe('two managers edit different fields of one item offline', () => {
     await expectItem({ note: 'Bring fireproofs' });
     await phones[0].goOnline();
     const { page } = phones[0];
-    await expect(page.getByText('Someone made a newer change to it')).toBeVisible();
+    await expect(page.getByText('A newer change was kept instead.')).toBeVisible();
     await pressButton(page, 'Review');
     await expect(page.getByText('Garage 14')).toBeVisible();
     await pressButton(page, 'Apply again');

@@ -132,7 +132,7 @@ test('the last manager can leave only after appointing another', async ({
   const { page } = await openPhone(manager);
   await openWorkspace(page, TEAM_NAME);
   await page.getByRole('button', { name: 'Team settings' }).click();
-  await page.getByRole('button', { name: 'Appoint a manager to leave' }).click();
+  await page.getByRole('button', { name: 'To leave, appoint another manager' }).click();
 
   await page.getByRole('button', { name: 'Maren Lindqvist (you)' }).click();
   await expect(page.getByText('You’re the only manager')).toBeVisible();
