@@ -4,11 +4,14 @@ import { Text } from '../../components/Text';
 import { getTabTime } from '../../domain/timeline.js';
 import { spacing, typography, useIsLargeText } from '../../theme';
 
-/** An item's start and end. On the later days of an item that runs overnight it reads "until". */
-export function TimeColumn({ item, timeZone, tabDate }) {
+/**
+ * An item's start and end. On the later days of an item that runs overnight it reads "until".
+ * `isWide` leaves room for "+1" after the start.
+ */
+export function TimeColumn({ item, timeZone, tabDate, isWide }) {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const columnStyle = isLargeText ? styles.line : styles.column;
+  const columnStyle = isLargeText ? styles.line : [styles.column, isWide && styles.wideColumn];
   const getTime = instant => getTabTime(instant, { timeZone, tabDate });
 
   if (!item.isTimeConfirmed) {
@@ -53,6 +56,7 @@ function Time({ time, suffix, ...textProps }) {
 
 const styles = StyleSheet.create({
   column: { width: 60 },
+  wideColumn: { width: 76 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   time: { fontVariant: typography.time.fontVariant },
 });

@@ -35,6 +35,7 @@ export function Timeline({ event, date, items, ...listProps }) {
         item={item}
         timeZone={timeZone}
         tabDate={date}
+        isOtherZone={timeZone !== event.venueTz}
         isRunning={isHappening && isItemRunning(item, lastBoundary)}
       />
     );

@@ -27,7 +27,7 @@ function getItemSubtitle(item) {
   return [...parts, item.note].filter(Boolean).join(' · ');
 }
 
-export const TimelineRow = memo(({ item, timeZone, tabDate, isRunning }) => {
+export const TimelineRow = memo(({ item, timeZone, tabDate, isOtherZone, isRunning }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export const TimelineRow = memo(({ item, timeZone, tabDate, isRunning }) => {
       onPress={() => navigation.navigate('ItemDetails', { eventId: item.eventId, itemId: item.id })}
       style={[styles.row, isLargeText && styles.stackedRow]}
     >
-      <TimeColumn item={item} timeZone={timeZone} tabDate={tabDate} />
+      <TimeColumn item={item} timeZone={timeZone} tabDate={tabDate} isWide={isOtherZone} />
       <Card
         style={[
           styles.card,
@@ -72,7 +72,7 @@ export const TimelineRow = memo(({ item, timeZone, tabDate, isRunning }) => {
             <BadgeRow style={styles.badges}>
               {isRunning && <Badge tone="live" label={t('weekend.now')} />}
               {item.change && <Badge tone="warning" label={getChangeMark(item.change, timeZone)} />}
-              {item.needsAssignee && <Badge tone="danger" label={t('weekend.item.unassigned')} />}
+              {item.needsAssignee && <Badge tone="warning" label={t('weekend.item.unassigned')} />}
               {item.isQueued && <QueuedBadge />}
             </BadgeRow>
           )}
