@@ -1,4 +1,4 @@
-import { createEvents } from 'ics';
+import ICAL from 'ical.js';
 import { addDays } from './calendarDate.js';
 import { hasDateEnded } from './time.js';
 
@@ -15,76 +15,103 @@ const STATUS_BY_EVENT_STATUS = {
   published: 'CONFIRMED',
   cancelled: 'CANCELLED',
 };
+const CALENDAR_PROPERTIES = [
+  ['version', {}, 'text', '2.0'],
+  ['prodid', {}, 'text', '-//Gridcall//Gridcall//EN'],
+  ['method', {}, 'text', 'PUBLISH'],
+];
 // SEQUENCE is a 32-bit integer, so it counts seconds from here.
 const SEQUENCE_EPOCH_MS = Date.UTC(2020, 0, 1);
 
-/** `ics` escapes a line feed but would write any other control character as it is. */
+/** ical.js escapes a line feed but would write any other control character as it is. */
 function cleanText(text) {
   return text.replace(/\r\n?/g, '\n').replace(/[^\t\n -~\u00a0-\uffff]/g, '');
 }
 
-function joinTexts(texts, separator) {
-  return cleanText(texts.filter(Boolean).join(separator));
+// Components are built as jCal (RFC 7265), in which a property is [name, parameters, type, value].
+
+/** None when `texts` are all empty. */
+function createTextProperties(name, texts, separator) {
+  const text = cleanText(texts.filter(Boolean).join(separator));
+  return text ? [[name, {}, 'text', text]] : [];
+}
+
+function createInstantProperty(name, instant) {
+  return [name, {}, 'date-time', `${instant.slice(0, 19)}Z`];
 }
 
 /** A calendar replaces an imported entry that has the same UID and a lower SEQUENCE. */
-function getIdentity(row, parent = row) {
-  const updatedAtMs = Math.max(Date.parse(row.updatedAt), Date.parse(parent.updatedAt));
-  return {
-    uid: `${row.id}@gridcall.app`,
-    timestamp: updatedAtMs,
-    sequence: Math.max(Math.floor((updatedAtMs - SEQUENCE_EPOCH_MS) / 1000), 0),
-  };
+function createIdentityProperties(row, parent = row) {
+  const updatedAt = row.updatedAt > parent.updatedAt ? row.updatedAt : parent.updatedAt;
+  const sequence = Math.max(Math.floor((Date.parse(updatedAt) - SEQUENCE_EPOCH_MS) / 1000), 0);
+  return [
+    ['uid', {}, 'text', `${row.id}@gridcall.app`],
+    createInstantProperty('dtstamp', updatedAt),
+    ['sequence', {}, 'integer', sequence],
+  ];
 }
 
 /** DTEND is exclusive. */
-function getAllDayTimes({ startDate, endDate }) {
-  const splitDate = date => date.split('-').map(Number);
-  return { start: splitDate(startDate), end: splitDate(addDays(endDate, 1)) };
+function createDateProperties({ startDate, endDate }) {
+  return [
+    ['dtstart', {}, 'date', startDate],
+    ['dtend', {}, 'date', addDays(endDate, 1)],
+  ];
 }
 
-function getTimes(startsAt, endsAt) {
-  return { start: Date.parse(startsAt), ...(endsAt > startsAt && { end: Date.parse(endsAt) }) };
+function createTimeProperties(startsAt, endsAt) {
+  const start = createInstantProperty('dtstart', startsAt);
+  return endsAt > startsAt ? [start, createInstantProperty('dtend', endsAt)] : [start];
+}
+
+/** Six decimals are never written with an exponent, which the format forbids. */
+function roundDegrees(degrees) {
+  return Number(degrees.toFixed(6));
 }
 
 function createEventEntry({ event, team }) {
   const hasPin = typeof event.venueLat === 'number';
-  return {
-    ...getIdentity(event),
-    ...getAllDayTimes(event),
-    ...(hasPin && { geo: { lat: event.venueLat, lon: event.venueLng } }),
-    title: cleanText(event.name),
-    location: joinTexts([event.venueName, event.venueAddress], ', '),
-    description: joinTexts([team?.name]),
-    status: STATUS_BY_EVENT_STATUS[event.status],
-  };
+  return [
+    ...createIdentityProperties(event),
+    ...createDateProperties(event),
+    ...createTextProperties('summary', [event.name]),
+    ...createTextProperties('location', [event.venueName, event.venueAddress], ', '),
+    ...createTextProperties('description', [team?.name]),
+    ...(hasPin ? [['geo', {}, 'float', [event.venueLat, event.venueLng].map(roundDegrees)]] : []),
+    ['status', {}, 'text', STATUS_BY_EVENT_STATUS[event.status]],
+  ];
 }
 
 function createItemEntry(item, event, labels) {
   const isUnconfirmed = item.isTimeConfirmed === false;
   const isTentative = isUnconfirmed && event.status !== 'cancelled';
-  return {
-    ...getIdentity(item, event),
-    ...getTimes(item.startsAt, item.endsAt),
-    title: joinTexts([labels.getItemTitle(item), isUnconfirmed && `(${labels.unconfirmed})`], ' '),
-    location: joinTexts([item.location, event.venueName], ', '),
-    description: joinTexts([event.name, item.note], '\n'),
-    status: isTentative ? 'TENTATIVE' : STATUS_BY_EVENT_STATUS[event.status],
-  };
+  const titleParts = [labels.getItemTitle(item), isUnconfirmed && `(${labels.unconfirmed})`];
+  return [
+    ...createIdentityProperties(item, event),
+    ...createTimeProperties(item.startsAt, item.endsAt),
+    ...createTextProperties('summary', titleParts, ' '),
+    ...createTextProperties('location', [item.location, event.venueName], ', '),
+    ...createTextProperties('description', [event.name, item.note], '\n'),
+    ['status', {}, 'text', isTentative ? 'TENTATIVE' : STATUS_BY_EVENT_STATUS[event.status]],
+  ];
 }
 
 /** The note stays out with the booking reference, because people copy references into it. */
 function createLegEntry(leg, labels) {
-  return {
-    ...getIdentity(leg),
-    ...getTimes(leg.departAt, leg.arriveAt),
-    title: cleanText(labels.getLegTitle(leg)),
-  };
+  return [
+    ...createIdentityProperties(leg),
+    ...createTimeProperties(leg.departAt, leg.arriveAt),
+    ...createTextProperties('summary', [labels.getLegTitle(leg)]),
+  ];
 }
 
 /** Like a team, the file gets whole dates only: no type, reason or private times. */
 function createBlockEntry(block, labels) {
-  return { ...getIdentity(block), ...getAllDayTimes(block), title: labels.busy };
+  return [
+    ...createIdentityProperties(block),
+    ...createDateProperties(block),
+    ...createTextProperties('summary', [labels.busy]),
+  ];
 }
 
 /**
@@ -104,11 +131,8 @@ export function createCalendarFile({ eventDetails, travelLegs = [], blocks = [] 
     ...travelLegs.map(leg => createLegEntry(leg, labels)),
     ...blocks.map(block => createBlockEntry(block, labels)),
   ];
-  const { error, value } = createEvents(entries, { productId: '-//Gridcall//Gridcall//EN' });
-  if (error) {
-    throw new Error(`ics rejected an entry at path ${error.inner?.[0]?.path}`);
-  }
-  return value;
+  const components = entries.map(properties => ['vevent', properties, []]);
+  return ICAL.stringify(['vcalendar', CALENDAR_PROPERTIES, components]);
 }
 
 /** The rows of a season's file: those that have not finished, or with `hasPast` all of them. */
