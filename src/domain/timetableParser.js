@@ -4,6 +4,7 @@
 import { addDays, listDates } from './calendarDate.js';
 import { countCharacters } from './text.js';
 import { getOffsetMinutes } from './time.js';
+import { detectHasAmClass } from './timetable/clockTokens.js';
 import { detectIsDayFirst, resolveDay } from './timetable/dayResolver.js';
 import { isDocumentTitle, readEntries } from './timetable/entries.js';
 import { splitRecords } from './timetable/records.js';
@@ -11,6 +12,7 @@ import { guessSessionKind } from './timetable/sessionKind.js';
 import {
   detectHasDurationColumn,
   detectIsTwelveHour,
+  isOutOfSequence,
   resolveSessionTimes,
 } from './timetable/sessionTimes.js';
 import { mergeStackedLines } from './timetable/stackedLines.js';
@@ -25,7 +27,7 @@ import { mergeStackedLines } from './timetable/stackedLines.js';
  * @property {string} location
  * @property {string} note
  * @property {number[]} lineNumbers
- * @property {'afternoon' | 'nextDay' | 'weekday' | 'dayNumber'} [assumption]
+ * @property {'afternoon' | 'nextDay' | 'weekday' | 'dayNumber' | 'sequence'} [assumption]
  */
 
 /**
@@ -39,16 +41,29 @@ import { mergeStackedLines } from './timetable/stackedLines.js';
 
 export const MAX_TIMETABLE_LENGTH = 100000;
 
-function createEventContext({ startDate, endDate, venueTz }) {
+function listOffsets(dates, timeZone) {
+  return [...new Set(dates.map(date => getOffsetMinutes(`${date}T12:00:00Z`, timeZone)))];
+}
+
+function createEventContext({ startDate, endDate, venueTz }, defaultDate) {
   const eventDates = listDates(startDate, endDate);
-  const offsets = eventDates.map(date => getOffsetMinutes(`${date}T12:00:00Z`, venueTz));
+  // A session can end up to three days after the day that it is listed under.
+  const nearbyOffsets = listOffsets(
+    listDates(addDays(startDate, -2), addDays(endDate, 4)),
+    venueTz,
+  );
+  const fallbackDate = startDate === endDate ? startDate : defaultDate;
   return {
     startDate,
     endDate,
     venueTz,
     eventDates,
+    fallbackDay: fallbackDate ? { date: fallbackDate } : { reason: 'noDay' },
     eventYear: Number(startDate.slice(0, 4)),
-    venueOffsets: [...new Set(offsets)],
+    venueOffsets: listOffsets(eventDates, venueTz),
+    // Away from a clock change, no row needs Intl, which is slow on Hermes.
+    fixedOffset: nearbyOffsets.length === 1 ? nearbyOffsets[0] : undefined,
+    contentByCell: new Map(),
   };
 }
 
@@ -84,6 +99,21 @@ function isHeading(entry, context) {
   return !entry.isUnconfirmed && !(entry.title && (entry.isTableRow || context.hasRowDates));
 }
 
+/** The day that holds from `entry` on. */
+function getEntryDay(entry, previousDay, context) {
+  if (entry.isDateUnreadable) {
+    return { reason: 'unreadableDate' };
+  }
+  if (!entry.dates?.length) {
+    return entry.type === 'day' ? context.fallbackDay : previousDay;
+  }
+  const day = resolveDay(entry.dates[0], context, previousDay.date);
+  // "Spa, 07.05.2027" among Saturday's rows may be the date of issue.
+  const isDoubtful =
+    entry.type === 'day' && entry.title && !entry.dates[0].weekdays && day.date < previousDay.date;
+  return isDoubtful ? { ...day, assumption: 'sequence' } : day;
+}
+
 function readSession(entry, day, previousMinutes, context) {
   if (entry.type !== 'timed') {
     return { reason: entry.reason ?? (entry.isUnconfirmed ? 'timeNotSet' : 'noTime') };
@@ -110,24 +140,19 @@ export function parseTimetable(text, event, { defaultDate } = {}) {
     result.unparsedLines.push({ lineNumber: 1, text: '', title: '', reason: 'textTooLong' });
     return result;
   }
-  const eventContext = createEventContext(event);
-  const entries = mergeStackedLines(readEntries(splitRecords(text), eventContext));
-  const context = { ...eventContext, ...detectConventions(entries, eventContext.eventDates) };
+  const lineContext = {
+    ...createEventContext(event, defaultDate),
+    hasAmClass: detectHasAmClass(text),
+  };
+  const entries = mergeStackedLines(readEntries(splitRecords(text), lineContext), lineContext);
+  const context = { ...lineContext, ...detectConventions(entries, lineContext.eventDates) };
   const titleEntryCount = countTitleEntries(entries);
-  const fallbackDate = event.startDate === event.endDate ? event.startDate : defaultDate;
-  const fallbackDay = fallbackDate ? { date: fallbackDate } : { reason: 'noDay' };
 
-  let day = fallbackDay;
+  let day = context.fallbackDay;
   let previousMinutes;
   entries.forEach((entry, index) => {
     const previousDate = day.date;
-    if (entry.isDateUnreadable) {
-      day = { reason: 'unreadableDate' };
-    } else if (entry.dates?.length > 0) {
-      day = resolveDay(entry.dates[0], context, previousDate);
-    } else if (entry.type === 'day') {
-      day = fallbackDay;
-    }
+    day = getEntryDay(entry, day, context);
     if (day.date !== previousDate || entry.type === 'day') {
       previousMinutes = undefined;
     }
@@ -140,6 +165,13 @@ export function parseTimetable(text, event, { defaultDate } = {}) {
       const details = { reason, title: entry.title, date: day.date };
       result.unparsedLines.push(...entry.lines.map(line => ({ ...line, ...details })));
       return;
+    }
+    const isAfterPossibleHeading = entries[index - 1]?.type !== 'timed' && day.date < event.endDate;
+    if (
+      entry.dates.length === 0 &&
+      isOutOfSequence(times.startMinutes, previousMinutes, isAfterPossibleHeading)
+    ) {
+      day = { ...day, assumption: 'sequence' };
     }
     previousMinutes = times.startMinutes;
     result.sessions.push({

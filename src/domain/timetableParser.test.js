@@ -85,6 +85,60 @@ describe('parseTimetable', () => {
     });
   });
 
+  it('keeps the rest of an overnight race on the next day', () => {
+    expect(summarizeTimetable(['Saturday', '22:00 Dusk', '02:00 Stop', '16:30 Finish'])).toEqual([
+      'Sat 22:00 Dusk',
+      'Sun 02:00 Stop',
+      'Sun 16:30 Finish',
+    ]);
+  });
+
+  it.each([
+    ['times start over below an unread line', 'Friday/16:00 A/Race day/09:30 B/13:00 C'],
+    ['a morning follows the evening', 'Friday/22:00 A/07:00 B/09:00 C'],
+    ['the small hours follow the morning', 'Sunday/11:30 A/01:30 B/03:00 C'],
+    [
+      'an earlier date may be the date of issue',
+      'Saturday/09:00 A/Spa, 07.05.2027/14:00 B/16:00 C',
+    ],
+  ])('marks the rest of the day when %s', (_, text) => {
+    const { sessions } = parseTimetable(text.replace(/\//g, '\n'), SPA_EVENT);
+    expect(sessions.map(session => session.assumption)).toEqual([
+      undefined,
+      'sequence',
+      'sequence',
+    ]);
+  });
+
+  it.each([
+    'Samstag / Saturday, 08.05.2027',
+    'Samedi 8 mai - Saturday 8 May: Race day',
+    'Hi all, plan for Saturday 👇',
+  ])('reads the day heading %s', heading => {
+    expect(summarizeTimetable([heading, '14:00 Race'])).toEqual(['Sat 14:00 Race']);
+  });
+
+  it('reads a table with one column for each session', () => {
+    const lines = [
+      'Saturday',
+      'Class\tQualifying\tRace 1',
+      'MX-5\t09:00\t13:00',
+      'Fiesta\t-\t13:30',
+    ];
+    expect(summarizeTimetable(lines)).toEqual([
+      'Sat 09:00 MX-5 - Qualifying',
+      'Sat 13:00 MX-5 - Race 1',
+      'Sat 13:30 Fiesta - Race 1',
+    ]);
+  });
+
+  it('uses the winter offset before a clock change on the first night', () => {
+    const event = { ...SPA_EVENT, startDate: '2027-03-28', endDate: '2027-03-28' };
+    expect(parseTimetable('01:00 Gates open', event).sessions[0].startsAt).toBe(
+      '2027-03-28T00:00:00.000Z',
+    );
+  });
+
   it('reads 12-hour times without p.m. as the afternoon, and says so', () => {
     const { sessions } = parseTimetable('Saturday\n11:30-12:15 Test\n1:30-2:00 Race', SPA_EVENT);
     expect(sessions[1]).toMatchObject({

@@ -46,16 +46,24 @@ function fitTextFields({ title, location, note }) {
   return { ...fitted, note: shortenText(fullNote, 'note') };
 }
 
-/** The next start, at most an hour later. `sessions` are in time order. */
-function proposeEnd(sessions, index) {
-  const { startsAt } = sessions[index];
-  const latestEnd = addMinutes(startsAt, PROPOSED_DURATION_MINUTES);
-  let nextIndex = index + 1;
-  while (sessions[nextIndex]?.startsAt === startsAt) {
-    nextIndex += 1;
+/** Maps each start to the next start, at most an hour later. `sessions` are in time order. */
+function proposeEnds(sessions) {
+  const starts = [...new Set(sessions.map(session => session.startsAt))];
+  return new Map(
+    starts.map((startsAt, index) => {
+      const latestEnd = addMinutes(startsAt, PROPOSED_DURATION_MINUTES);
+      return [startsAt, starts[index + 1] < latestEnd ? starts[index + 1] : latestEnd];
+    }),
+  );
+}
+
+function removeRepeats(fieldsList) {
+  const firstByContent = new Map();
+  for (const fields of fieldsList) {
+    const content = JSON.stringify(fields);
+    firstByContent.set(content, firstByContent.get(content) ?? fields);
   }
-  const nextStart = sessions[nextIndex]?.startsAt;
-  return nextStart < latestEnd ? nextStart : latestEnd;
+  return [...firstByContent.values()];
 }
 
 /** What the text leaves out stays as stored, and so does a kind that the user may have corrected. */
@@ -85,17 +93,14 @@ export function buildReviewRows(parsedSessions, storedSessions, timeZone) {
     kind,
     isTimeConfirmed,
   }));
-  const firstByContent = new Map();
-  const uniqueFields = fieldsList.filter(fields => {
-    const content = JSON.stringify(fields);
-    return !firstByContent.has(content) && firstByContent.set(content, fields);
-  });
+  const uniqueFields = removeRepeats(fieldsList);
   const storedByFields = new Map(
     matchSessions(uniqueFields, storedSessions, timeZone).map((stored, index) => [
       uniqueFields[index],
       stored,
     ]),
   );
+  const proposedEndByStart = proposeEnds(sessions);
 
   return fieldsList.map((fields, index) => {
     const stored = storedByFields.get(fields);
@@ -105,7 +110,7 @@ export function buildReviewRows(parsedSessions, storedSessions, timeZone) {
       key: `pasted-${index}`,
       fields: stored
         ? mergeStoredFields(fields, stored)
-        : { ...fields, endsAt: fields.endsAt ?? proposeEnd(sessions, index) },
+        : { ...fields, endsAt: fields.endsAt ?? proposedEndByStart.get(fields.startsAt) },
       stored,
       isTicked: !isRepeated,
       remarks: [

@@ -65,13 +65,18 @@ function removeRepeatedTimeColumns(columns, venueOffsets) {
 
 /** @returns {Column[] | null} Null unless `cells` is a header row that names a time column. */
 export function readHeaderColumns(cells, venueOffsets) {
+  const hasTime = cells.some(cell => /\d[:.h]\d\d(?!\.)|\d ?[ap]m|^tb[acd]$/i.test(cell));
+  if (hasTime || cells.length < 2) {
+    return null;
+  }
   const columns = cells.map(readColumn);
   const knownCount = columns.filter(({ role }) => role !== 'unknown').length;
   const hasTimeColumn = columns.some(({ role }) => TIME_ROLES.includes(role));
-  const hasTime = cells.some(cell => /\d[:.h]\d\d(?!\.)|\d ?[ap]m|^tb[acd]$/i.test(cell));
-  return hasTimeColumn && knownCount >= 2 && !hasTime
-    ? removeRepeatedTimeColumns(columns, venueOffsets)
-    : null;
+  return hasTimeColumn && knownCount >= 2 ? removeRepeatedTimeColumns(columns, venueOffsets) : null;
+}
+
+export function isHeaderWord(text) {
+  return HEADER_WORDS.has(foldText(text));
 }
 
 /** A header row whose columns were lost, as in text copied from a PDF: "Start End Session". */

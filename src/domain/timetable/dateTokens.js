@@ -44,7 +44,7 @@ function readNumericDate(first, second, year) {
   return { numberPair: [Number(first), Number(second)], year: parseYear(year) };
 }
 
-const DATE_FORMATS = [
+const NUMERIC_FORMATS = [
   {
     pattern: createPattern(String.raw`(\d{4})([-/.])(\d\d?)\2(\d\d?)(?!\d)(?:t(?=\d))?`),
     read: ([, year, , month, day]) => ({ year: +year, months: [+month], day: +day }),
@@ -61,6 +61,9 @@ const DATE_FORMATS = [
     pattern: createPattern(String.raw`([0-3]?\d)([-/.])([0-3]?\d)\2([1-9]\d)(?![:.]?\d)`),
     read: ([, first, , second, year]) => readNumericDate(first, second, year),
   },
+];
+
+const NAMED_MONTH_FORMATS = [
   {
     pattern: createPattern(String.raw`(\d\d?)[-/]${MONTH}(?:[-/](20\d\d|\d\d)(?![:.]?\d))?`),
     read: ([, day, month, year]) => readNamedDate(day, month, year),
@@ -85,6 +88,9 @@ const DATE_FORMATS = [
     ),
     read: ([, month, day, year]) => readNamedDate(day, month, year),
   },
+];
+
+const YEARLESS_FORMATS = [
   {
     pattern: createPattern(String.raw`([0-3]?\d)\.(0?[1-9]|1[0-2])\.(?!\d)`),
     read: ([, day, month]) => ({ day: +day, months: [+month] }),
@@ -93,12 +99,15 @@ const DATE_FORMATS = [
     pattern: createPattern(String.raw`([0-3]?\d)/([0-3]?\d)(?![:./h]?\d|[a-z])`),
     read: ([, first, second]) => readNumericDate(first, second),
   },
+  {
+    pattern: createPattern(
+      String.raw`([0-3]?\d)\.(\d\d?)(?![:.]?\d| ?(?:h|uhr|[ap]\.?m)(?![a-z])| ?- ?\d\d?\.\d\d(?! ?- ?\d))`,
+    ),
+    read: readDottedDate,
+  },
 ];
 
-const DOTTED_PATTERN = createPattern(
-  String.raw`([0-3]?\d)\.(\d\d?)(?![:.]?\d| ?(?:h|uhr|[ap]\.?m)(?![a-z])| ?- ?\d\d?\.\d\d(?! ?- ?\d))`,
-);
-const WEEKDAY_PATTERN = createPattern(`(${[...WEEKDAYS_BY_NAME.keys()].join('|')})(?![a-z])\\.?`);
+const WORD_PATTERN = createPattern(String.raw`([a-z]+)\.?`);
 const DATE_AFTER_WEEKDAY_PATTERN = /^[\s,\-(]*(?:(?:the|den|der|le|il|el) )?(?=D)/;
 const DATE_BEFORE_WEEKDAY_PATTERN = /D[\s,\-(]*$/;
 const DAY_AFTER_WEEKDAY_PATTERN = new RegExp(
@@ -161,6 +170,16 @@ function addWeekday(tokens, match, maskedText) {
   }
 }
 
+/** The formats that can occur in the text, in order of precedence. Most lines need none. */
+function listFormats(foldedText, words) {
+  const hasNumericDate = /\d[./] ?\d|\d-\d\d?-\d|\d{8}/.test(foldedText);
+  return [
+    ...(hasNumericDate ? NUMERIC_FORMATS : []),
+    ...(words.some(word => MONTHS_BY_NAME.has(word)) ? NAMED_MONTH_FORMATS : []),
+    ...(hasNumericDate ? YEARLESS_FORMATS : []),
+  ];
+}
+
 /**
  * @param {string} foldedText
  * @param {string[]} eventDates
@@ -169,22 +188,20 @@ function addWeekday(tokens, match, maskedText) {
 export function findDateTokens(foldedText, eventDates) {
   const tokens = [];
   let maskedText = foldedText;
-  const dottedFormat = {
-    pattern: DOTTED_PATTERN,
-    read: match => readDottedDate(match, maskedText, eventDates),
-  };
-  const formats = /\d/.test(foldedText) ? [...DATE_FORMATS, dottedFormat] : [];
-  for (const { pattern, read } of formats) {
+  const words = foldedText.match(/[a-z]+/g) ?? [];
+  for (const { pattern, read } of listFormats(foldedText, words)) {
     for (const match of maskedText.matchAll(pattern)) {
-      const parts = read(match);
+      const parts = read(match, maskedText, eventDates);
       if (parts) {
         tokens.push({ ...getMatchSpan(match), ...parts });
         maskedText = maskSpans(maskedText, [getMatchSpan(match)], DATE_MARKER);
       }
     }
   }
-  for (const match of maskedText.matchAll(WEEKDAY_PATTERN)) {
-    addWeekday(tokens, match, maskedText);
+  if (words.some(word => WEEKDAYS_BY_NAME.has(word))) {
+    [...maskedText.matchAll(WORD_PATTERN)]
+      .filter(match => WEEKDAYS_BY_NAME.has(match[1]))
+      .forEach(match => addWeekday(tokens, match, maskedText));
   }
   if (tokens.length === 0) {
     return [...foldedText.matchAll(EVENT_DAY_PATTERN)].map(match => ({

@@ -9,6 +9,9 @@ const DURATION_PATTERN = new RegExp(
   'g',
 );
 const DURATION_LABEL_PATTERN = /(?:for|duration|dauer|duree|durata|duracion):? $/;
+// "5 minute board" counts down to a start.
+const SIGNAL_PATTERN =
+  /^[ -]?(?:board|signal|warning|call|horn|schild|tafel|before|to|vor|avant)\b/;
 
 function getMinutes([, hours = '0', extraMinutes, minutes]) {
   return Math.round(Number(hours.replace(',', '.')) * 60) + Number(extraMinutes ?? minutes ?? 0);
@@ -17,7 +20,11 @@ function getMinutes([, hours = '0', extraMinutes, minutes]) {
 /** "Race 2h" states a duration; "Spa 24h", "6 Hours of Spa" and "25 min + 1 lap" are titles. */
 function isSeparateFromTitle(match, { before, after }) {
   const isInMinutes = Boolean(match[2] ?? match[3]);
-  if (/^ ?\+/.test(after) || /\+ ?$|\([^)]*(?:laps?|or) $/.test(before)) {
+  if (
+    SIGNAL_PATTERN.test(after) ||
+    /^ ?\+/.test(after) ||
+    /\+ ?$|\([^)]*(?:laps?|or) $/.test(before)
+  ) {
     return false;
   }
   if (/^[ -]?[a-z]/.test(after)) {

@@ -1,10 +1,17 @@
 import { RANK } from './clockTokens.js';
 import { isHeaderText, readHeaderColumns } from './columnRoles.js';
+import { resolveDay } from './dayResolver.js';
 import { foldText, getCellContext } from './foldedText.js';
 import { readLine } from './lineReader.js';
 import { MAX_LINE_LENGTH } from './records.js';
 import { guessSessionKind } from './sessionKind.js';
-import { readDayColumnRow, readDayColumns, readTableRow } from './tableReader.js';
+import {
+  isSessionHeader,
+  readDayColumnRow,
+  readDayColumns,
+  readSessionColumnRow,
+  readTableRow,
+} from './tableReader.js';
 import { findZoneLabel } from './timeZoneLabels.js';
 
 /**
@@ -22,7 +29,7 @@ const ZONE_NOTE_PATTERN = /(?:times|time ?zone|zeiten|horaires|heures|orari|hora
 const SCHEDULE_WORD = '(?:timetable|schedule|zeitplan|programm?[ae]?|horaires?|orari|horarios?)';
 const DOCUMENT_TITLE_PATTERN = new RegExp(SCHEDULE_WORD);
 const HEADING_PREFIX_PATTERN = new RegExp(
-  `(?:${SCHEDULE_WORD}|day \\d+)(?: (?:for|du|de|di|del|fur))? $`,
+  `(?:${SCHEDULE_WORD}|plan|planning|times|timings|day \\d+)(?: (?:for|du|de|di|del|fur|pour|per|para))? $`,
 );
 const RANGE_START_PATTERN =
   /(?:\d(?:st|nd|rd|th|\.)?[-/]|(?:^|[,(:] ?|(?:du|dal|del|vom|from) )\d\d?(?:st|nd|rd|th|\.)? ?(?:-|&|to|bis|au|al|and|und|et) ?)$/;
@@ -39,6 +46,12 @@ function isDateRange(foldedText, dates) {
   );
 }
 
+/** "Samstag / Saturday" names one day twice. */
+function isRepeatedDay(dates, { eventDates }) {
+  const days = dates.map(token => resolveDay(token, { eventDates, isDayFirst: true }).date);
+  return days.length > 1 && days.every(day => day && day === days[0]);
+}
+
 /** "Sunday - Race day" heads a day; "Return the tyres by Sunday" does not. */
 function isDayHeading(foldedText, { dates: [date], title }) {
   const { before, after } = getCellContext(foldedText, date);
@@ -50,7 +63,7 @@ function isDayHeading(foldedText, { dates: [date], title }) {
   return isDelimitedBefore && (isShort || !/^ ?[a-z']/.test(after));
 }
 
-function classifyContent(content, text) {
+function classifyContent(content, text, context) {
   const foldedText = foldText(text);
   if (DOCUMENT_NOTE_PATTERN.test(foldedText) && guessSessionKind(content.title) === 'other') {
     const isSession = content.range && !/\d/.test(content.title) && content.title.includes(' ');
@@ -67,7 +80,7 @@ function classifyContent(content, text) {
       ? { type: 'header', zone }
       : { ...content, type: 'text' };
   }
-  if (isDateRange(foldedText, content.dates)) {
+  if (!isRepeatedDay(content.dates, context) && isDateRange(foldedText, content.dates)) {
     // "Saturday 8 - Sunday 9 May" heads rows of an unknown day; "7-9 May" is a page title.
     const isHeading = content.dates.length > 1 && content.dates[0].weekdays && !content.title;
     return { type: isHeading ? 'day' : 'text', dates: [], title: '' };
@@ -82,6 +95,16 @@ function classifyTableRow(content) {
     return { ...content, type: 'timed' };
   }
   return { ...content, type: content.dates.length > 0 ? 'day' : 'text' };
+}
+
+/** The sessions of "Sat: practice 9:00, race 15:00", or null when a part is not one. */
+function splitSessionList(text, context, options) {
+  const parts = text.split(/[,;] /).map(part => readLine(part, context, options));
+  const isList =
+    parts.every(({ range, title, reason }) => range && title && !reason) &&
+    // A day in a later part only may be meant for the earlier parts too.
+    (parts[0].dates.length > 0 || parts.every(({ dates }) => dates.length === 0));
+  return isList ? parts.map(part => ({ ...part, type: 'timed' })) : null;
 }
 
 /** The 6H of a page title "6H Spa" is no time in a text whose other times all read "09:00". */
@@ -104,6 +127,7 @@ function demoteStrayTimes(entries) {
 export function readEntries(records, context) {
   let columns = null;
   let dayColumns = null;
+  let sessionColumns = null;
   let hasDayHeading = false;
 
   function readRecord({ cells, delimiter }) {
@@ -114,11 +138,11 @@ export function readEntries(records, context) {
     const newDayColumns = cells.length > 1 ? readDayColumns(cells, context) : null;
     const newColumns = readHeaderColumns(cells, context.venueOffsets);
     if (newDayColumns) {
-      [columns, dayColumns] = [null, newDayColumns];
+      [columns, dayColumns, sessionColumns] = [null, newDayColumns, null];
       return [{ type: 'day', dates: [], title: '' }];
     }
     if (newColumns) {
-      columns = dayColumns ? null : newColumns;
+      [columns, sessionColumns] = [dayColumns ? null : newColumns, null];
       const { dates } = readLine(text, context);
       return [dates.length > 0 ? { type: 'day', dates, title: '' } : { type: 'header' }];
     }
@@ -126,12 +150,25 @@ export function readEntries(records, context) {
     if (dayRows.length > 0) {
       return dayRows.map(classifyTableRow);
     }
+    const sessionRows = sessionColumns ? readSessionColumnRow(cells, sessionColumns, context) : [];
+    if (sessionRows.length > 0) {
+      return sessionRows.map(classifyTableRow);
+    }
     const tableRow = columns && readTableRow(cells, columns, context);
     if (tableRow && (tableRow.range || tableRow.title)) {
       return [classifyTableRow(tableRow)];
     }
     const cellSeparator = delimiter === ',' ? ', ' : ' - ';
-    const entry = classifyContent(readLine(text, context, { hasDayHeading, cellSeparator }), text);
+    const options = { hasDayHeading, cellSeparator };
+    const entry = classifyContent(readLine(text, context, options), text, context);
+    if (entry.type === 'text' && !entry.isUnconfirmed && isSessionHeader(cells)) {
+      sessionColumns = cells;
+      return [{ type: 'header' }];
+    }
+    if (entry.reason === 'severalTimes') {
+      const listText = cells.join(delimiter === ';' ? '; ' : '\t');
+      return splitSessionList(listText, context, options) ?? [entry];
+    }
     if (entry.type === 'day') {
       [dayColumns, hasDayHeading] = [null, true];
     }

@@ -11,7 +11,11 @@ export const OTHER_MARKER = 'X';
 const DASH_PATTERN = /[\u2010-\u2015\u2212\u2192\u301c\ufe58\ufe63\uff0d\uff5e]/;
 const APOSTROPHE_PATTERN = /[\u00b4\u2018\u2019\u2032]/;
 const EDGE_PUNCTUATION = String.raw`[\s\-\u2010-\u2015\u2212\u2192:;,|/@*•·▪●◦‣►>~=_#]`;
-const EDGE_PATTERN = new RegExp(`^(?:${EDGE_PUNCTUATION}|\\.)+|${EDGE_PUNCTUATION}+$`, 'g');
+// The lookbehind keeps a long run of punctuation inside the text from being rescanned.
+const EDGE_PATTERN = new RegExp(
+  `^(?:${EDGE_PUNCTUATION}|\\.)+|(?<!${EDGE_PUNCTUATION})${EDGE_PUNCTUATION}+$`,
+  'g',
+);
 
 function foldCharacter(character) {
   if (DASH_PATTERN.test(character)) {
@@ -45,9 +49,11 @@ export function getMatchSpan(match) {
 
 /** The text on each side of `span`, up to the tab that ends its cell. */
 export function getCellContext(text, { index, endIndex }) {
+  const cellIndex = index === 0 ? 0 : text.lastIndexOf('\t', index - 1) + 1;
+  const cellEndIndex = text.indexOf('\t', endIndex);
   return {
-    before: text.slice(0, index).split('\t').pop(),
-    after: text.slice(endIndex).split('\t')[0],
+    before: text.slice(cellIndex, index),
+    after: text.slice(endIndex, cellEndIndex < 0 ? text.length : cellEndIndex),
   };
 }
 

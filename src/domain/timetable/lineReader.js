@@ -32,6 +32,8 @@ const UNCONFIRMED_PATTERN =
 const NEXT_DAY_PATTERN =
   /(?<=T ?)(?:\(?\+ ?1(?: ?(?:day|d))?\)?|\(?(?:next day|folgetag|le lendemain)\)?)(?![a-z\d])/;
 const END_ONLY_PATTERN = /^[^a-zT]*(?:until|till|bis|jusqu'|fino|hasta|X+ ?-) ?T/;
+// "Moved from 10:00 to 11:30" gives an old and a new start.
+const MOVED_PATTERN = /(?:moved|changed|postponed|delayed|verschoben|decalee?|spostat[ao]) T/;
 const ROW_NUMBER_PATTERN = /^\d\d?[.)]?(?=\s+T)/;
 const PURPOSE_PATTERN = /(?:^| )(?:for|fur|pour|per|para|by|before|until|bis) $/;
 
@@ -86,6 +88,9 @@ function getRangeError(maskedText, range) {
   if (range && !range.end && END_ONLY_PATTERN.test(maskedText)) {
     return 'noStart';
   }
+  if (range?.end && MOVED_PATTERN.test(maskedText)) {
+    return 'severalTimes';
+  }
   return /\d[:h]\d+ ?- ?T|[a-z](?:\d{2,}|[7-9])-T|T ?- ?\d+:\d/.test(maskedText)
     ? 'invalidTime'
     : undefined;
@@ -98,7 +103,8 @@ function getRangeMinutes({ start, end }) {
 
 /**
  * @param {string} text Cells are separated by tabs.
- * @param {{ eventDates: string[], eventYear: number, venueOffsets: number[] }} context
+ * @param {{ eventDates: string[], eventYear: number, venueOffsets: number[],
+ *   hasAmClass: boolean }} context
  * @param {object} [options]
  * @param {boolean} [options.hasDayHeading] A heading above the line names its day.
  * @param {string} [options.cellSeparator] Joins the cells that remain into the title.

@@ -17,6 +17,8 @@ export const MAX_LINE_LENGTH = 1000;
 const MAX_LINES_PER_RECORD = 10;
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const FOOTNOTE_PATTERN = /(\d[:.h]\d\d)[¹²³⁴†*]+/g;
+// Copied chat messages start with when and by whom they were sent: "[06/05, 19:42] Tom: ".
+const SENDER_PATTERN = /^\[(?=[^\]]*, \d)[\d/.,: -]+(?:[ap]m[\d/., ]*)?\] [^:]+: (?=\S)/i;
 const OPEN_QUOTE_PATTERN = /(?:^|[\t,;|])"(?:[^"]|"")*$/;
 const CLOSING_QUOTE_PATTERN = /^(?:[^"]|"")*"(?:$|[\t,;|])/;
 const MARKDOWN_EDGE_PATTERN = /^ *\||\| *$/g;
@@ -96,7 +98,10 @@ export function splitRecords(text) {
   for (let lineIndex = 0; lineIndex < lines.length;) {
     const recordLines = lines.slice(lineIndex, lineIndex + countRecordLines(lines, lineIndex));
     lineIndex += recordLines.length;
-    const recordText = recordLines.map(line => line.text).join(' ');
+    const recordText = recordLines
+      .map(line => line.text)
+      .join(' ')
+      .replace(SENDER_PATTERN, '');
     if (recordText.trim() === '') {
       continue;
     }

@@ -1,4 +1,4 @@
-import { getLocalDate, getMinutesBetween } from '../time.js';
+import { getLocalDate } from '../time.js';
 import { foldText } from './foldedText.js';
 
 function splitWords(title) {
@@ -14,7 +14,8 @@ function describeRow(row, index, timeZone) {
     ...words.filter(word => !/^\d/.test(word)).sort(),
     ...words.filter(word => /^\d/.test(word)),
   ].join(' ');
-  return { ...row, index, words, titleKey, date: getLocalDate(row.startsAt, timeZone) };
+  const startMs = Date.parse(row.startsAt);
+  return { ...row, index, words, titleKey, startMs, date: getLocalDate(row.startsAt, timeZone) };
 }
 
 function groupRows(rows, getKey) {
@@ -32,10 +33,8 @@ function pairByTime(pastedRows, storedRows) {
   if (pastedRows.length === storedRows.length) {
     return pastedRows.map((pasted, index) => [pasted, storedRows[index]]);
   }
-  const getDistance = ([pasted, stored]) =>
-    Math.abs(getMinutesBetween(pasted.startsAt, stored.startsAt));
   return listPairs(pastedRows, storedRows)
-    .map(pair => ({ pair, distance: getDistance(pair) }))
+    .map(pair => ({ pair, distance: Math.abs(pair[0].startMs - pair[1].startMs) }))
     .sort((first, second) => first.distance - second.distance)
     .map(({ pair }) => pair);
 }

@@ -10,6 +10,7 @@ const HALF_DAY = 12 * HOUR;
 const DAY = 24 * HOUR;
 const MAX_OVERNIGHT_MINUTES = 14 * HOUR;
 const MAX_DURATION_COLUMN_MINUTES = 6 * HOUR;
+const MAX_BACKWARD_STEP_MINUTES = 10 * HOUR;
 const EVENING_START_MINUTES = 18 * HOUR;
 const NIGHT_END_MINUTES = 6 * HOUR;
 
@@ -73,10 +74,32 @@ function getEndMinutes({ start, end }, startMinutes, isTwelveHour) {
   return isOpenEnded ? (startMinutes + getTwelveHourGap(start, end)) % DAY : getDayMinutes(end);
 }
 
+/** Organisers list the small hours, and the rest of a race that runs on, under the day before. */
+function isNextDay(minutes, previousMinutes) {
+  return minutes < NIGHT_END_MINUTES
+    ? previousMinutes >= EVENING_START_MINUTES
+    : previousMinutes >= DAY && minutes + DAY >= previousMinutes;
+}
+
+/**
+ * Times that start over suggest a missing p.m., or a day heading that was not recognised.
+ *
+ * @param {boolean} isAfterPossibleHeading The line above is no session, and a later day exists.
+ */
+export function isOutOfSequence(minutes, previousMinutes, isAfterPossibleHeading) {
+  return (
+    minutes < previousMinutes &&
+    (isAfterPossibleHeading ||
+      minutes < NIGHT_END_MINUTES ||
+      previousMinutes - minutes > MAX_BACKWARD_STEP_MINUTES)
+  );
+}
+
 /** `minutes` counts from the midnight that starts `date`. Undefined when the clocks skip it. */
-function getInstant(date, minutes, zone, { venueTz, venueOffsets }) {
-  if (zone?.isExact && !(isVenueZone(zone, venueOffsets) && venueOffsets.length === 1)) {
-    return addMinutes(`${date}T00:00:00Z`, minutes - zone.offsets[0]);
+function getInstant(date, minutes, zone, { venueTz, fixedOffset }) {
+  const offset = zone?.isExact ? zone.offsets[0] : fixedOffset;
+  if (offset !== undefined) {
+    return addMinutes(`${date}T00:00:00Z`, minutes - offset);
   }
   const wallTime = addMinutes(`${date}T00:00:00Z`, minutes);
   return getWallTimeInstants(wallTime.slice(0, 10), wallTime.slice(11, 16), venueTz)[0];
@@ -117,11 +140,7 @@ export function resolveSessionTimes(entry, date, previousMinutes, context) {
   }
 
   const start = getStartMinutes(range, context.isTwelveHour, previousMinutes);
-  // Organisers list the small hours under the evening before.
-  const isAfterMidnight =
-    entry.dates.length === 0 &&
-    previousMinutes >= EVENING_START_MINUTES &&
-    start.minutes < NIGHT_END_MINUTES;
+  const isAfterMidnight = entry.dates.length === 0 && isNextDay(start.minutes, previousMinutes);
   const dayOffsetMinutes = isAfterMidnight ? DAY : 0;
   const startMinutes = start.minutes + dayOffsetMinutes;
   const startsAt = getInstant(date, startMinutes, zone, context);

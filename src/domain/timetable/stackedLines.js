@@ -1,9 +1,13 @@
 // Text copied from a web page often has the time and the title of a session on separate lines.
 
+import { isHeaderWord } from './columnRoles.js';
 import { parseDurationCell } from './durationTokens.js';
 import { foldText } from './foldedText.js';
+import { readLine } from './lineReader.js';
 
 const MAX_TITLE_LINE_COUNT = 3;
+const MAX_TIME_LINE_COUNT = 4;
+const MIN_HEADER_LINE_COUNT = 3;
 
 function isTimeOnly(entry) {
   if (entry.isTableRow || entry.reason || entry.title) {
@@ -41,28 +45,44 @@ function mergeDayLines(entries) {
     });
 }
 
-/** A start and an end on consecutive lines are one range. */
-function mergeEndLines(entries) {
-  const merged = [];
-  for (const entry of entries) {
-    const previous = merged[merged.length - 1];
-    const isSingleTime = candidate => candidate?.range && !candidate.range.end;
-    if (
-      isSingleTime(previous) &&
-      isTimeOnly(previous) &&
-      isSingleTime(entry) &&
-      isTimeOnly(entry)
-    ) {
-      merged[merged.length - 1] = {
-        ...previous,
-        range: { ...previous.range, end: entry.range.start, isColumnPair: true },
-        lines: [...previous.lines, ...entry.lines],
-      };
-    } else {
-      merged.push(entry);
+/** Groups consecutive entries for which `isContinued(previous, entry)` holds. */
+function groupRuns(entries, isContinued) {
+  const runs = [];
+  entries.forEach((entry, index) => {
+    if (index === 0 || !isContinued(entries[index - 1], entry)) {
+      runs.push([]);
     }
-  }
-  return merged;
+    runs[runs.length - 1].push(entry);
+  });
+  return runs;
+}
+
+/** A header row with one cell a line. Alone, "Start" or "Finish" is a title. */
+function mergeHeaderLines(entries) {
+  const isHeaderCell = entry => isTitleOnly(entry) && isHeaderWord(entry.title);
+  return groupRuns(entries, (...pair) => pair.every(isHeaderCell)).flatMap(run =>
+    run.length >= MIN_HEADER_LINE_COUNT
+      ? { type: 'header', lines: run.flatMap(entry => entry.lines) }
+      : run,
+  );
+}
+
+/** A start, a dash, an end and a duration on consecutive lines are read as one line. */
+function mergeTimeLines(entries, context) {
+  const isDash = entry => /^\s*(?:-|to|bis)\s*$/.test(foldText(entry.lines[0].text));
+  const isSingleTime = entry => entry.range && !entry.range.end && isTimeOnly(entry);
+  const isContinued = (previous, entry) =>
+    isDash(previous)
+      ? isSingleTime(entry)
+      : isSingleTime(previous) && (isSingleTime(entry) || isDash(entry));
+  return groupRuns(entries, isContinued).flatMap(run => {
+    if (run.length === 1 || run.length > MAX_TIME_LINE_COUNT) {
+      return run;
+    }
+    const lines = run.flatMap(entry => entry.lines);
+    const content = readLine(lines.map(line => line.text).join(' '), context);
+    return content.range && !content.title ? { ...content, type: 'timed', lines } : run;
+  });
 }
 
 /** The indexes of the title-only entries next to `index`, nearest first. `step` is 1 or -1. */
@@ -110,8 +130,8 @@ function mergeTitles(timeEntry, titleEntries) {
  *
  * @param {import('./entries.js').Entry[]} sourceEntries
  */
-export function mergeStackedLines(sourceEntries) {
-  const entries = mergeDayLines(mergeEndLines(sourceEntries));
+export function mergeStackedLines(sourceEntries, context) {
+  const entries = mergeDayLines(mergeTimeLines(mergeHeaderLines(sourceEntries), context));
   const timeIndexes = entries.flatMap((entry, index) => (isTimeOnly(entry) ? [index] : []));
   const direction = getTitleDirection(entries, timeIndexes);
   if (direction === 0) {

@@ -5,6 +5,11 @@ describe('sessions spread over several lines', () => {
     ['the time first', 'Friday/09:00 - 10:00/Practice/Saturday/14:30 - 15:00/Qualifying'],
     ['the title first', 'Friday/Practice/09:00 - 10:00/Saturday/Qualifying/14:30 - 15:00'],
     ['one cell a line', 'Friday/09:00/10:00/Practice/Saturday/14:30/15:00/Qualifying'],
+    ['a dash line', 'Friday/09:00/–/10:00/Practice/Saturday/14:30/–/15:00/Qualifying'],
+    [
+      'header and duration cells',
+      'Friday/Start/End/Duration/Session/09:00/10:00/01:00/Practice/Saturday/14:30/15:00/00:30/Qualifying',
+    ],
     ['title, day and time', 'Practice/Fri 7 May/09:00 - 10:00/Qualifying/Sat 8 May/14:30 - 15:00'],
     ['day, time and title', 'Fri 7 May/09:00 - 10:00/Practice/Sat 8 May/14:30 - 15:00/Qualifying'],
     ['title, time and day', 'Practice/09:00 - 10:00/Fri 7 May/Qualifying/14:30 - 15:00/Sat 8 May'],

@@ -2,8 +2,17 @@ import { findDateTokens } from './dateTokens.js';
 import { parseDurationCell } from './durationTokens.js';
 import { foldText } from './foldedText.js';
 import { readLine, readTitleCell } from './lineReader.js';
+import { guessSessionKind } from './sessionKind.js';
 
 const EMPTY_CELL_PATTERN = /^(?:[-–—?/.\s]*|n\/?a|null|none)$/i;
+
+/** A table repeats its dates and times, so each distinct cell is read once. */
+function readCell(text, context) {
+  if (!context.contentByCell.has(text)) {
+    context.contentByCell.set(text, readLine(text, context));
+  }
+  return context.contentByCell.get(text);
+}
 
 /** A day cell that spans rows on a web page is missing from all but the first of them. */
 function restoreSpannedDateCell(cells, columns, context) {
@@ -12,7 +21,7 @@ function restoreSpannedDateCell(cells, columns, context) {
     dateIndex >= 0 &&
     cells.length === columns.length - 1 &&
     cells[dateIndex] &&
-    readLine(cells[dateIndex], context).dates.length === 0;
+    readCell(cells[dateIndex], context).dates.length === 0;
   return isMissing ? [...cells.slice(0, dateIndex), '', ...cells.slice(dateIndex)] : cells;
 }
 
@@ -22,13 +31,13 @@ function readTimeCell(cell, context) {
     .replace(/^(\d\d?)$/, '$1:00')
     .replace(/^(\d\d?)[.,]?(\d\d)$/, '$1:$2')
     .replace(/^([1-9]\d?)\.([0-5])$/, (_, hour, tens) => `${hour}:${tens}0`);
-  return readLine(clockText, context);
+  return readCell(clockText, context);
 }
 
 function readDateCells(text, context) {
   // In a date column "08.05" is never a time, and a spreadsheet's midnight is no start time.
   const dateText = text.replace(/(?<![\d.])(\d\d?\.\d\d?)$/, '$1.').replace(/[ T]00:00(:00)?$/, '');
-  return readLine(dateText, context);
+  return readCell(dateText, context);
 }
 
 /**
@@ -91,11 +100,38 @@ export function readTableRow(rowCells, columns, context) {
   };
 }
 
+/** Whether `cells` head one session each, as in "Class | Qualifying | Race 1". */
+export function isSessionHeader([firstCell, ...otherCells]) {
+  const isSessionName = cell => guessSessionKind(cell) !== 'other';
+  return !isSessionName(firstCell) && otherCells.filter(isSessionName).length >= 2;
+}
+
+/**
+ * Reads a series' row under a header of session names.
+ *
+ * @returns {import('./lineReader.js').LineContent[]} One for each filled cell after the first;
+ *   none unless those cells hold a time and no title.
+ */
+export function readSessionColumnRow([series, ...cells], [, ...sessionNames], context) {
+  const contents = cells
+    .map((cell, index) => ({ cell, title: `${series} - ${sessionNames[index]}` }))
+    .filter(({ cell }) => !EMPTY_CELL_PATTERN.test(cell))
+    .map(({ cell, title }) => ({ content: readCell(cell, context), title }));
+  const isSeriesRow =
+    series &&
+    cells.length <= sessionNames.length &&
+    contents.every(({ content }) => !content.title);
+  return isSeriesRow
+    ? contents.map(({ content, title }) => ({ ...content, title, isTableRow: true }))
+    : [];
+}
+
 /** @returns {{ cellIndex: number, date: object }[] | null} Null unless `cells` head one day each. */
 export function readDayColumns(cells, context) {
   const findDates = text => findDateTokens(foldText(text), context.eventDates);
   const text = cells.join('\t');
-  if (findDates(text).length < 2 || readLine(text, context).range) {
+  // Nearly every row has a time with a colon, which is the cheapest thing to rule out.
+  if (/\d:\d/.test(text) || findDates(text).length < 2 || readLine(text, context).range) {
     return null;
   }
   const dayColumns = cells

@@ -80,6 +80,17 @@ function joinClocks(start, end, maskedText) {
   return { start, end, isColumnPair: !isRange, zone: end.zone ?? start.zone, rank };
 }
 
+/** Whether the columns "09:00 01:00 10:00" are a start, a duration and an end. */
+function isDurationBetween(firstPair, secondPair) {
+  if (!firstPair?.isColumnPair || !secondPair?.isColumnPair) {
+    return false;
+  }
+  const [start, duration, end] = [firstPair.start, firstPair.end, secondPair.end].map(
+    getFaceMinutes,
+  );
+  return duration < 720 && (start + duration - end) % 1440 === 0;
+}
+
 function groupClocks(clocks, maskedText) {
   const ranges = [];
   for (let index = 0; index < clocks.length; index += 1) {
@@ -88,7 +99,10 @@ function groupClocks(clocks, maskedText) {
     const laterRange = range && third && joinClocks(end, third, maskedText);
     // In "1 - 09:00 - 10:00" and "00:30 09:00 - 09:30" the later pair is the range.
     const isWeakerJoin = range?.isColumnPair || start.rank === RANK.none;
-    if (range && !(isWeakerJoin && laterRange && !laterRange.isColumnPair)) {
+    if (isDurationBetween(range, laterRange)) {
+      ranges.push({ ...range, end: third, isColumnPair: false });
+      index += 2;
+    } else if (range && !(isWeakerJoin && laterRange && !laterRange.isColumnPair)) {
       ranges.push(range);
       index += 1;
     } else {
@@ -154,8 +168,8 @@ function selectRange(ranges, maskedText) {
  * @returns {{ range?: TimeRange, spans: import('./foldedText.js').Span[], isAmbiguous: boolean }}
  *   `spans` is the text to leave out of the title.
  */
-export function findTimeRange(text, maskedText, { eventYear, venueOffsets }) {
-  const ranges = groupClocks(findClockTokens(text, maskedText, eventYear), maskedText);
+export function findTimeRange(text, maskedText, context) {
+  const ranges = groupClocks(findClockTokens(text, maskedText, context), maskedText);
   const topRank = Math.max(RANK.weak, ...ranges.map(range => range.rank));
   const topRanges = ranges.filter(
     ({ rank, start }, index) =>
@@ -163,7 +177,7 @@ export function findTimeRange(text, maskedText, { eventYear, venueOffsets }) {
       // A line that opens with "9.00" states a time, whatever else follows.
       (index === 0 && rank >= RANK.likely && !/[a-z]/.test(maskedText.slice(0, start.index))),
   );
-  const venueRanges = topRanges.filter(range => isVenueZone(range.zone, venueOffsets));
+  const venueRanges = topRanges.filter(range => isVenueZone(range.zone, context.venueOffsets));
   const zoneRanges = venueRanges.length > 0 ? venueRanges : topRanges.slice(0, 1);
   // "14:00 Race (pit lane opens 13:30)" and "14h Course 6h" each state one session.
   const outerRanges = zoneRanges.filter(range => !isInParentheses(range, maskedText));

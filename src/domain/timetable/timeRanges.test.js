@@ -62,6 +62,9 @@ describe('time spellings', () => {
     '13:00 Race (1 hr 30 min)',
     '13:00 01:30 Race',
     '13:00 14:30 01:30 Race',
+    '13:00 01:30 14:30 Race',
+    '[07/05/2027, 19:42:10] Tom: 13:00-14:30 Race',
+    '[7:42 PM, 5/7/2027] Tom: 13:00-14:30 Race',
     '13:00 14:30 1:30 Race 0:15',
     '13:00-14:30 Race (90 Minuten)',
     '13:00-14:30 CEST Race',
@@ -77,6 +80,9 @@ describe('time spellings', () => {
     ['Briefing à 9h', 'Sat 09:00 Briefing'],
     ['9 Uhr Briefing', 'Sat 09:00 Briefing'],
     ['Ore 9 Briefing', 'Sat 09:00 Briefing'],
+    ['9 Uhr 30 Briefing', 'Sat 09:30 Briefing'],
+    ["9'30 h Briefing", 'Sat 09:30 Briefing'],
+    ['von 9 bis 10 Uhr Briefing', 'Sat 09:00-10:00 Briefing'],
     ['0900 Briefing', 'Sat 09:00 Briefing'],
     ['12 a.m. Curfew', 'Sat 00:00 Curfew'],
     ['12 noon Lunch', 'Sat 12:00 Lunch'],
@@ -130,12 +136,39 @@ describe('numbers and words in titles', () => {
     ['10:00 Prove di partenza', 'Sat 10:00 Prove di partenza'],
     ['10:00 Local Heroes parade', 'Sat 10:00 Local Heroes parade'],
     ['10:00 Practice, Group B', 'Sat 10:00 Practice, Group B'],
+    ['12:55 5 minute board', 'Sat 12:55 5 minute board'],
+    ['9h Essais (8-12 ans)', 'Sat 09:00 Essais (8-12 ans)'],
+    ['9 Uhr 20 Runden', 'Sat 09:00 20 Runden'],
     ['12:30 Am Qualifying', 'Sat 12:30 Am Qualifying'],
     ['14:00 Race (pit lane opens 13:30)', 'Sat 14:00 Race (pit lane opens 13:30)'],
     ['14:00 🏁 Finale «Coupe»', 'Sat 14:00 🏁 Finale «Coupe»'],
     ['14:00 決勝レース', 'Sat 14:00 決勝レース'],
   ])('keeps the title of %s', (line, expected) => {
     expect(summarizeSaturday(line)).toEqual([expected]);
+  });
+});
+
+describe('readings that depend on the other lines', () => {
+  it('keeps the driver class AM in a text on the 24-hour clock', () => {
+    expect(summarizeSaturday('12:00-12:20 AM Qualifying', '14:00 Race')).toEqual([
+      'Sat 12:00-12:20 AM Qualifying',
+      'Sat 14:00 Race',
+    ]);
+  });
+
+  it('reads a time after "ore" that is spelled unlike the others', () => {
+    expect(summarizeSaturday('8.30 Prove', 'ore 9,15 Gara', '14.00 Podio')).toContain(
+      'Sat 09:15 Gara',
+    );
+  });
+});
+
+describe('several sessions on one line', () => {
+  it('reads each part of a list', () => {
+    expect(summarizeTimetable(['Sun: warm-up 9:00, race 15:00'])).toEqual([
+      'Sun 09:00 warm-up',
+      'Sun 15:00 race',
+    ]);
   });
 });
 
@@ -152,7 +185,10 @@ describe('lines that are listed', () => {
     ['Practice10-10:40 a.m.', 'invalidTime'],
     ['FP109:00-10:00', 'invalidTime'],
     ['15:00-14:00 Qualifying', 'endBeforeStart'],
-    ['09:00 Practice, 11:00 Qualifying', 'severalTimes'],
+    ['Entry fee €12.50', 'noTime'],
+    ['09:00 Practice, 11:00 Qualifying (Sunday)', 'severalTimes'],
+    ['Qualifying moved from 10:00 to 11:30', 'severalTimes'],
+    ['Race 16:00 20:00 min', 'severalTimes'],
     ['09:00-10:00 Practice 11:00-12:00 Qualifying', 'severalTimes'],
     ['09:00-10:00', 'noTitle'],
     ['13:00 BST Race', 'otherTimeZone'],
