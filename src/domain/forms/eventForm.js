@@ -79,14 +79,16 @@ export function createEventChange(values, { eventId, teamId = null }) {
 
 /**
  * How `values` move `event`, the stored row, which a sync may have changed since the editor opened
- * with `initialValues`. Changing only one of the dates resizes the event and moves nothing.
+ * with `initialValues`. Unless both dates move in one direction, the event is only resized.
  *
  * @returns {{ dayCount: number, timeZone: string }}
  */
 export function getEventMove(values, { initialValues, event }) {
-  const { startDate, endDate, venueTz } = pickChangedFields(values, initialValues);
+  const { venueTz } = pickChangedFields(values, initialValues);
+  const getShift = name => getDaysBetween(initialValues[name], values[name]);
+  const isMoved = getShift('startDate') * getShift('endDate') > 0;
   return {
-    dayCount: startDate && endDate ? getDaysBetween(event.startDate, startDate) : 0,
+    dayCount: isMoved ? getDaysBetween(event.startDate, values.startDate) : 0,
     timeZone: venueTz ?? event.venueTz,
   };
 }

@@ -110,6 +110,13 @@ describe('getEventUpdate', () => {
     expect(getFieldsByRowId({ startDate: '2027-05-06' }).meal).toBeUndefined();
   });
 
+  it.each([
+    ['gains', { startDate: '2027-05-06', endDate: '2027-05-10' }],
+    ['loses', { startDate: '2027-05-08', endDate: '2027-05-08' }],
+  ])('leaves the items when the event %s a day at each end', (_, dates) => {
+    expect(getFieldsByRowId(dates)).toEqual({ event: dates });
+  });
+
   it('keeps wall times in a new zone', () => {
     expect(getFieldsByRowId({ venueTz: 'Europe/London' }).meal).toEqual({
       startsAt: '2027-05-08T11:30:00.000Z',
