@@ -3,8 +3,12 @@ import { pickChangedFields } from './rowChanges.js';
 
 const JOURNEY_FIELD_NAMES = ['mode', 'fromText', 'toText', 'departAt', 'arriveAt'];
 
-/** `leg` first, then the team's legs that put other members on the same journey. */
-export function listJourneyLegs(leg, travelLegs) {
+/**
+ * `editedLeg` as it now is in `travelLegs`, where a sync can have changed it, then the team's legs
+ * that put other members on the same journey.
+ */
+export function listJourneyLegs(editedLeg, travelLegs) {
+  const leg = travelLegs.find(({ id }) => id === editedLeg.id) ?? editedLeg;
   const isCompanionLeg = otherLeg =>
     otherLeg.teamId &&
     otherLeg.membershipId !== leg.membershipId &&
@@ -19,15 +23,20 @@ export function listJourneyLegs(leg, travelLegs) {
  */
 export function createBookingChanges({ event, travelLegs }, { leg, fields, membershipIds }) {
   const journeyLegs = leg ? listJourneyLegs(leg, travelLegs) : [];
+  const editedFields = leg ? pickChangedFields(fields, leg) : fields;
+  const storedFields =
+    leg && Object.fromEntries(Object.keys(fields).map(name => [name, journeyLegs[0][name]]));
+  const newLegFields = {
+    ...storedFields,
+    ...editedFields,
+    teamId: event.teamId,
+    eventId: event.id,
+  };
   const changes = membershipIds.map(membershipId => {
     const bookedLeg = journeyLegs.find(journeyLeg => journeyLeg.membershipId === membershipId);
     return bookedLeg
-      ? { operation: 'update', entityId: bookedLeg.id, fields: pickChangedFields(fields, leg) }
-      : {
-          operation: 'create',
-          entityId: createId(),
-          fields: { ...fields, teamId: event.teamId, eventId: event.id, membershipId },
-        };
+      ? { operation: 'update', entityId: bookedLeg.id, fields: editedFields }
+      : { operation: 'create', entityId: createId(), fields: { ...newLegFields, membershipId } };
   });
   if (leg && !membershipIds.includes(leg.membershipId)) {
     changes.push({ operation: 'delete', entityId: leg.id });

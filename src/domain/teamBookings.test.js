@@ -56,3 +56,25 @@ test('replacing the traveller moves the booking to the new one', () => {
     { operation: 'delete', entityId: 'ada-leg' },
   ]);
 });
+
+describe('when a sync has delayed the journey since the editor opened', () => {
+  const DELAY = { departAt: '2027-05-06T05:45:00.000Z', arriveAt: '2027-05-06T07:00:00.000Z' };
+  const eventDetail = { event, travelLegs: [buildLeg('ada', DELAY), buildLeg('ben', DELAY)] };
+  const edit = { leg: buildLeg('ada'), fields: { ...FLIGHT, bookingRef: 'NEW' } };
+
+  test('a companion’s leg is updated, not booked again', () => {
+    const update = { entity: 'travelLeg', operation: 'update', fields: { bookingRef: 'NEW' } };
+    expect(createBookingChanges(eventDetail, { ...edit, membershipIds: ['ada', 'ben'] })).toEqual([
+      { ...update, entityId: 'ada-leg' },
+      { ...update, entityId: 'ben-leg' },
+    ]);
+  });
+
+  test('an added traveller gets the delayed times', () => {
+    const [, change] = createBookingChanges(eventDetail, {
+      ...edit,
+      membershipIds: ['ada', 'cem'],
+    });
+    expect(change.fields).toMatchObject({ ...DELAY, bookingRef: 'NEW', membershipId: 'cem' });
+  });
+});

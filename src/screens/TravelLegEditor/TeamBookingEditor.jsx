@@ -40,7 +40,7 @@ export function TeamBookingEditor({ eventDetail, legId, returnValues, homeTimeZo
   const journeyLegs = leg ? listJourneyLegs(leg, teamLegs) : [];
   const journeyIds = journeyLegs.map(({ membershipId }) => membershipId);
   const editedLegs = journeyLegs.filter(
-    journeyLeg => journeyLeg === leg || membershipIds.includes(journeyLeg.membershipId),
+    journeyLeg => journeyLeg.id === leg.id || membershipIds.includes(journeyLeg.membershipId),
   );
 
   const saveBooking = async values => {
