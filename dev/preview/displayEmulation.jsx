@@ -1,7 +1,7 @@
 // react-native-web reports the browser window as the screen and ignores the system text size.
 // This module reports the phone frame instead and scales text as a phone does.
 import { createContext, useContext, useSyncExternalStore } from 'react';
-import { Dimensions, StyleSheet, Text, TextInput } from 'react-native';
+import { Dimensions, StyleSheet, Switch, Text, TextInput } from 'react-native';
 
 const DEFAULT_FONT_SIZE = 14;
 const ParentTextContext = createContext(null);
@@ -59,6 +59,13 @@ function enableFontScaling(Component) {
   };
 }
 
+/** Marks each switch for preview.css. A `:has()` rule restyles the whole page on each DOM change. */
+function markSwitches() {
+  const renderUnmarked = Switch.render;
+  Switch.render = (props, ref) =>
+    renderUnmarked({ ...props, dataSet: { switch: props.value ? 'on' : 'off' } }, ref);
+}
+
 export function installDisplayEmulation() {
   updateMetrics();
   window.addEventListener('resize', updateMetrics);
@@ -67,4 +74,5 @@ export function installDisplayEmulation() {
   Dimensions.addEventListener = (_type, listener) => ({ remove: subscribeToDimensions(listener) });
   enableFontScaling(Text);
   enableFontScaling(TextInput);
+  markSwitches();
 }

@@ -35,7 +35,7 @@ textarea {
 }
 
 /* react-native-web draws a small switch with a teal thumb. This gives it the shape of a phone's. */
-div:has(> [role='switch']) {
+[data-switch] {
   width: 51px !important;
   height: 31px !important;
 
@@ -52,7 +52,7 @@ div:has(> [role='switch']) {
     background: #fff !important;
   }
 
-  &:has(:checked) > :nth-child(2) {
+  &[data-switch='on'] > :nth-child(2) {
     left: 22px;
   }
 }
