@@ -63,7 +63,22 @@ function checkVersions() {
   console.log(`Version: ${version} in app.json, package.json and the Xcode project.`);
 }
 
+function checkInfoPlist() {
+  const plist = readFileSync('ios/Gridcall/Info.plist', 'utf8');
+  // App Store Connect requires these for the APIs that the map and share libraries link.
+  for (const key of ['NSLocationWhenInUseUsageDescription', 'NSPhotoLibraryUsageDescription']) {
+    assert.match(plist, new RegExp(`${key}</key>\\s*<string>[^<]`), `Info.plist lacks ${key}`);
+  }
+  assert.match(
+    plist,
+    /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true/,
+    "The native stack's statusBarStyle requires UIViewControllerBasedStatusBarAppearance to be true",
+  );
+  console.log('Info.plist: purpose strings and status bar mode are set.');
+}
+
 const nativePackages = listNativePackages();
 checkAutolinking(nativePackages);
 checkCodegen(nativePackages);
 checkVersions();
+checkInfoPlist();

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { getMonth } from '../../domain/calendarDate.js';
 import { formatDate } from '../../domain/dateFormat.js';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
@@ -17,6 +18,8 @@ export function MonthHeader({ month, today, onStep, onToday }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
+  const monthLabel = formatDate(month, 'monthYear');
+  useAnnouncement(monthLabel);
   const textProps = {
     variant: width < MIN_TITLE_SCREEN_WIDTH ? 'heading' : 'title',
     maxFontSizeMultiplier: 1.1,
@@ -24,13 +27,7 @@ export function MonthHeader({ month, today, onStep, onToday }) {
 
   return (
     <View style={styles.row}>
-      <Text
-        role="heading"
-        aria-label={formatDate(month, 'monthYear')}
-        aria-live="polite"
-        style={styles.title}
-        {...textProps}
-      >
+      <Text role="heading" aria-label={monthLabel} style={styles.title} {...textProps}>
         {formatDate(month, 'shortMonth')}{' '}
         <Text color="textDisabled" {...textProps}>
           {formatDate(month, 'year')}

@@ -7,6 +7,7 @@ import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { MAX_SHIFT_MINUTES } from '../../domain/shiftItemTimes.js';
 import { useServices } from '../../hooks/useServices';
 import { spacing, typography } from '../../theme';
@@ -25,6 +26,7 @@ export function MinuteStepper({ minuteCount, onChange }) {
   const [stepMinutes, setStepMinutes] = useState(COARSE_STEP_MINUTES);
   const otherStepMinutes =
     stepMinutes === COARSE_STEP_MINUTES ? FINE_STEP_MINUTES : COARSE_STEP_MINUTES;
+  useAnnouncement(formatSigned(minuteCount));
 
   const handleChange = value => {
     haptics.notifySelection();
@@ -45,7 +47,7 @@ export function MinuteStepper({ minuteCount, onChange }) {
           onPress={() => setStepMinutes(otherStepMinutes)}
           style={styles.value}
         >
-          <Text aria-live="polite" variant="display" style={styles.number}>
+          <Text variant="display" style={styles.number}>
             {formatSigned(minuteCount)}
           </Text>
           <Text variant="label" color="textMuted" style={styles.unit}>
