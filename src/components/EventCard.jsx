@@ -18,7 +18,7 @@ export function EventCard({ event, badges = [], trailing, onPress }) {
   const isCancelled = event.status === 'cancelled';
   const allBadges = [
     event.status !== 'published' && (
-      <Badge key="status" label={t(`season.status.${event.status}`)} />
+      <Badge key="status" label={t(`common.eventStatus.${event.status}`)} />
     ),
     event.isQueued && <QueuedBadge key="queued" />,
     ...badges,

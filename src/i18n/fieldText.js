@@ -4,10 +4,10 @@ import { i18n } from './i18n';
 
 const formatCalendarDate = date => formatDate(date, 'weekdayDayMonth');
 const formatInstant = (instant, timeZone) => formatDateTime(instant, timeZone, 'weekdayDay');
-const formatChoice = value => i18n.t(`sync.value.${value}`);
+const formatBoolean = value => i18n.t(`sync.value.${value}`);
 const formatSelection = ids => i18n.t('sync.value.selected', { count: ids.length });
 const formatKind = kind =>
-  i18n.t([`weekend.meal.${kind}`, `weekend.vehicle.kind.${kind}`, `sync.value.${kind}`]);
+  i18n.t([`common.mealKind.${kind}`, `common.vehicleKind.${kind}`, `common.sessionKind.${kind}`]);
 
 // Each formatter receives the value and the zone in which the row's instants are shown.
 const FORMATTER_BY_FIELD = {
@@ -21,11 +21,11 @@ const FORMATTER_BY_FIELD = {
   arriveAt: formatInstant,
   venueTz: getZoneCity,
   homeTz: getZoneCity,
-  status: formatChoice,
-  role: formatChoice,
-  allDay: formatChoice,
-  isTimeConfirmed: formatChoice,
-  isWholeCrew: formatChoice,
+  status: status => i18n.t([`common.eventStatus.${status}`, `sync.value.${status}`]),
+  role: role => i18n.t(`teams.role.${role}`),
+  allDay: formatBoolean,
+  isTimeConfirmed: formatBoolean,
+  isWholeCrew: formatBoolean,
   assigneeIds: formatSelection,
   memberIds: formatSelection,
   eventIds: formatSelection,

@@ -3,7 +3,7 @@ import { i18n } from './i18n';
 
 /** The title of a session, schedule item or meal. A meal is named by its kind. */
 export function getItemTitle(item) {
-  return item.title ?? i18n.t(`weekend.meal.${item.kind}`);
+  return item.title ?? i18n.t(`common.mealKind.${item.kind}`);
 }
 
 /** `Hamburg to Brussels`. */

@@ -22,7 +22,7 @@ export function formatSyncAge(instant, now) {
   const wholeHourMinutes = minuteCount - (minuteCount % MINUTES_PER_HOUR);
   const duration =
     dayCount > 0
-      ? i18n.t('common.syncBanner.dayCount', { count: dayCount })
+      ? i18n.t('common.dayCount', { count: dayCount })
       : formatDuration(wholeHourMinutes || minuteCount);
   return i18n.t('common.syncBanner.ago', { duration });
 }

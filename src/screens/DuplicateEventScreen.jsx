@@ -71,7 +71,7 @@ function DuplicateForm({ eventDetail }) {
       <TextField name="name" label={t('event.editor.name')} autoCapitalize="words" />
       <DateField
         name="startDate"
-        label={t('event.startDate')}
+        label={t('common.startDate')}
         pickerDefault={addDays(event.startDate, 7)}
         hint={t(endDate ? 'timetable.duplicate.dates' : 'timetable.duplicate.length', {
           count: dayCount,

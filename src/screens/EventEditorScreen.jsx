@@ -116,14 +116,14 @@ function NameAndDateFields({ form }) {
       <FieldRow>
         <DateField
           name="startDate"
-          label={t('event.startDate')}
+          label={t('common.startDate')}
           dateStyle="dayMonthYear"
           placeholder={t('event.choose')}
           onPick={handleStartPick}
         />
         <DateField
           name="endDate"
-          label={t('event.endDate')}
+          label={t('common.endDate')}
           dateStyle="dayMonthYear"
           placeholder={t('event.choose')}
           pickerDefault={startDate}

@@ -45,7 +45,7 @@ function EventItems({ eventDetail, entity }) {
   const displayZone = useDisplayZone(event.venueTz);
   const context = team ? 'team' : 'personal';
   const canPaste = entity === 'session';
-  const pasteLabel = t('event.overview.pasteTimetable');
+  const pasteLabel = t('timetable.paste.title');
 
   const openEditor = params =>
     navigation.navigate('ItemEditor', { eventId: event.id, entity, ...params });

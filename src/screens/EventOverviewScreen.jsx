@@ -68,7 +68,7 @@ function EventOverview({ eventDetail }) {
       )}
       <IconButton
         icon={Copy}
-        label={t('event.overview.duplicate')}
+        label={t('timetable.duplicate.title')}
         onPress={() => navigation.navigate('DuplicateEvent', { eventId })}
       />
       <IconButton

@@ -49,7 +49,7 @@ function EventVehicles({ eventDetail: { event, vehicles, memberships } }) {
     const otherEvent = concurrentEvents.find(({ id }) => vehicle.eventIds.includes(id));
     const isGoing = vehicle.eventIds.includes(event.id);
     const details = [
-      t(`event.vehicles.${vehicle.kind}`),
+      t(`common.vehicleKind.${vehicle.kind}`),
       formatPlateOrNumber(vehicle),
       formatMemberNames(memberships, [vehicle.driverMembershipId]),
     ];

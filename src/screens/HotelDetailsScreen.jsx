@@ -21,7 +21,7 @@ export function HotelDetailsScreen({ navigation, route }) {
   }
 
   const guestNames = hotel.isWholeCrew
-    ? t('weekend.item.wholeCrew')
+    ? t('event.crew.whole')
     : formatMemberNames(detail.memberships, hotel.memberIds, Infinity);
   const footer = detail.canEdit && (
     <Button

@@ -16,7 +16,7 @@ import { getItemTitle } from '../i18n/rowTitles';
 
 function describeAssignees(item, memberships) {
   if (item.assigneeIds.length === 0) {
-    return i18n.t(item.needsAssignee ? 'weekend.item.unassigned' : 'weekend.item.wholeCrew');
+    return i18n.t(item.needsAssignee ? 'weekend.item.unassigned' : 'event.crew.whole');
   }
   // Crew do not receive the memberships of people who are only invited.
   return (
@@ -41,7 +41,7 @@ export function ItemDetailsScreen({ navigation, route }) {
     <>
       <Button
         icon={Timer}
-        label={t('weekend.item.runningLate')}
+        label={t('timetable.shift.title')}
         onPress={() => navigation.replace('ShiftItems', { eventId, itemId })}
       />
       <Button

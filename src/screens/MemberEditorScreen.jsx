@@ -69,12 +69,11 @@ function MemberForm({ teamDetail, member }) {
     await saveChanges(createInviteChanges(teamDetail, [member.inviteEmail], fields));
   };
 
-  const removalKey = `workspace.member.removal.${member.status}`;
   const deletion = {
-    label: t(`${removalKey}.action`),
-    title: t(`${removalKey}.title`, { name }),
-    message: t(`${removalKey}.message`),
-    confirmLabel: t(`${removalKey}.confirm`),
+    label: t(`workspace.member.removal.${member.status}.action`),
+    title: t(`workspace.member.removal.${member.status}.title`, { name }),
+    message: t(`workspace.member.removal.${member.status}.message`),
+    confirmLabel: t(`workspace.member.removal.${member.status}.confirm`),
     onDelete: () => saveChanges([createRemovalChange(member)]),
   };
 

@@ -47,8 +47,8 @@ export function TeamScreen({ navigation, route }) {
       <ListGroup>
         <ListRow
           icon={ShieldCheck}
-          title={t('teams.view.whatTeamsSee')}
-          subtitle={t('teams.view.whatTeamsSeeHint')}
+          title={t('planner.shared.title')}
+          subtitle={t('teams.view.sharedAvailabilityHint')}
           onPress={() => navigation.navigate('SharedAvailability')}
         />
       </ListGroup>

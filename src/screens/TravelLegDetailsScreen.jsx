@@ -48,12 +48,12 @@ export function TravelLegDetailsScreen({ navigation, route }) {
     >
       <ListGroup>
         <LegEndRow
-          label={t('weekend.leg.departure', { place: leg.fromText })}
+          label={t('weekend.leg.departure', { location: leg.fromText })}
           instant={leg.departAt}
           timeZone={leg.departTz}
         />
         <LegEndRow
-          label={t('weekend.leg.arrival', { place: leg.toText })}
+          label={t('weekend.leg.arrival', { location: leg.toText })}
           instant={leg.arriveAt}
           timeZone={leg.arriveTz}
         />

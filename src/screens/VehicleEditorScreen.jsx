@@ -76,7 +76,7 @@ function VehicleForm({ teamDetail, vehicle, events, eventId }) {
         options={Object.entries(ICON_BY_VEHICLE_KIND).map(([value, icon]) => ({
           value,
           icon,
-          label: t(`workspace.vehicle.${value}.kind`),
+          label: t(`common.vehicleKind.${value}`),
         }))}
       />
       <TextField

@@ -53,7 +53,7 @@ export function CrewChecklist({
         badge={
           <>
             {Boolean(busyDates) && <Badge tone="danger" label={t('event.crew.busy')} />}
-            {membership.status === 'invited' && <Badge label={t('event.crew.invited')} />}
+            {membership.status === 'invited' && <Badge label={t('teams.members.invited')} />}
             {queuedIds.includes(membership.id) && <QueuedBadge />}
           </>
         }
@@ -66,8 +66,8 @@ export function CrewChecklist({
   return (
     <SearchableList
       isSearchShown={memberships.length >= MIN_SEARCHABLE_COUNT}
-      searchLabel={t('event.crew.search')}
-      noResultsMessage={t('event.crew.noResults')}
+      searchLabel={t('teams.members.search')}
+      noResultsMessage={t('teams.members.noResults')}
       searchItems={query => searchMembers(memberships, query)}
       shortcuts={
         <ChipRow>

@@ -26,7 +26,7 @@ export function FieldFrame({ label, isOptional, detail, hint, errorMessage, styl
   );
 }
 
-export function FieldError({ message }) {
+function FieldError({ message }) {
   useAnnouncement(message);
   if (!message) {
     return null;

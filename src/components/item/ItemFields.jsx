@@ -79,7 +79,7 @@ function AssigneeFields({ eventDetail }) {
       <CrewField
         name="assigneeIds"
         label={t('event.item.assignees')}
-        placeholder={t(needsAssignee ? 'event.item.needsAssignee' : 'event.crew.whole')}
+        placeholder={t(needsAssignee ? 'weekend.item.unassigned' : 'event.crew.whole')}
         eventDetail={eventDetail}
         dateRange={{ startDate, endDate: endDate > startDate ? endDate : startDate }}
       />

@@ -49,7 +49,7 @@ export function ItemTimeFields({ entity, event, timeZone }) {
         <WallTimeField
           name="start"
           timeZone={timeZone}
-          dateLabel={t(entity === 'meal' ? 'event.item.date' : 'event.startDate')}
+          dateLabel={t(entity === 'meal' ? 'event.item.date' : 'common.startDate')}
           timeLabel={t(entity === 'meal' ? 'event.item.time' : 'event.item.startTime')}
           onPick={handleStartPick}
         />
@@ -65,7 +65,7 @@ export function ItemTimeFields({ entity, event, timeZone }) {
             <WallTimeField
               name="end"
               timeZone={timeZone}
-              dateLabel={t('event.endDate')}
+              dateLabel={t('common.endDate')}
               timeLabel={t('event.item.endTime')}
               onPick={handleEndPick}
             />

@@ -41,7 +41,7 @@ export function SessionKindField({ isNew }) {
     <ChoiceField
       name="kind"
       label={t('event.item.kind')}
-      options={listOptions(ICON_BY_SESSION_KIND, kind => t(`event.session.kind.${kind}`))}
+      options={listOptions(ICON_BY_SESSION_KIND, kind => t(`common.sessionKind.${kind}`))}
       onPick={() => {
         isPickedRef.current = true;
       }}
@@ -64,7 +64,7 @@ export function MealKindField({ isNew }) {
     <ChoiceField
       name="kind"
       label={t('event.item.kind')}
-      options={listOptions(ICON_BY_MEAL_KIND, kind => t(`weekend.meal.${kind}`))}
+      options={listOptions(ICON_BY_MEAL_KIND, kind => t(`common.mealKind.${kind}`))}
       onPick={handlePick}
     />
   );

@@ -45,7 +45,7 @@ function createAssignmentToggle(latestRef) {
         dates: busyDates && formatDateRange(busyDates),
       }),
       action: {
-        label: i18n.t('availability.toast.undo'),
+        label: i18n.t('common.undo'),
         onPress: () => saveAssignment(memberId, event, !isAssigned),
       },
     });

@@ -35,14 +35,14 @@ export function BlockFields() {
   return (
     <>
       <ChoiceField name="type" label={t('block.type')} options={typeOptions} />
-      <DateField name="startDate" label={t('block.startDate')} onPick={adjustEndDate} />
+      <DateField name="startDate" label={t('common.startDate')} onPick={adjustEndDate} />
       <DateField
         name="endDate"
-        label={t('block.endDate')}
+        label={t('common.endDate')}
         detail={
           dayCount > 1 && (
             <Text variant="label" color="textMuted">
-              {t('block.dayCount', { count: dayCount })}
+              {t('common.dayCount', { count: dayCount })}
             </Text>
           )
         }

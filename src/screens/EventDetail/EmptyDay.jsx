@@ -27,7 +27,7 @@ export function EmptyDay({ view, date, isOnlyMine }) {
       {view.canEdit && (
         <>
           <Button
-            label={t('weekend.emptyDay.paste')}
+            label={t('timetable.paste.title')}
             onPress={() => navigation.navigate('PasteTimetable', { eventId })}
           />
           <Button

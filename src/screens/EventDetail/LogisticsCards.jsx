@@ -67,7 +67,7 @@ export const LogisticsCards = memo(function Cards({ view, changes }) {
     icon: ICON_BY_VEHICLE_KIND[vehicle.kind],
     label: t('weekend.vehicle.yours'),
     title: vehicle.label,
-    lines: [t(`weekend.vehicle.kind.${vehicle.kind}`), formatPlateOrNumber(vehicle)],
+    lines: [t(`common.vehicleKind.${vehicle.kind}`), formatPlateOrNumber(vehicle)],
   });
 
   const cards = [

@@ -35,7 +35,7 @@ export function TopBar({ view, date, isViewAs, isScrolled, children }) {
           {canEdit && !isViewAs && (
             <IconButton
               icon={Pencil}
-              label={t('weekend.manage')}
+              label={t('event.editor.editTitle')}
               onPress={() =>
                 navigation.navigate('EventOverview', { eventId: event.id }, { pop: true })
               }

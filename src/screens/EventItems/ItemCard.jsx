@@ -29,7 +29,7 @@ export function ItemCard({ item, date, timeZone, eventDetail, onPress }) {
       ]}
       warning={
         item.needsAssignee
-          ? t('event.item.needsAssignee')
+          ? t('weekend.item.unassigned')
           : formatAbsentCrew(eventDetail, assigneeIds)
       }
       isQueued={item.isQueued}

@@ -37,7 +37,7 @@ export function TimetableGroup({ eventDetail }) {
       <ListRow
         icon={ClipboardPaste}
         color="accent"
-        title={t('event.overview.pasteTimetable')}
+        title={t('timetable.paste.title')}
         onPress={() => navigation.navigate('PasteTimetable', { eventId })}
       />
     </ListGroup>

@@ -20,7 +20,7 @@ export function ViewAsPicker({ eventDetail, onSelect, onClose }) {
       leading={<Avatar name={getMemberName(member)} isMuted />}
       title={getMemberName(member)}
       subtitle={member.jobTitle}
-      badge={member.status === 'invited' && <Badge label={t('event.crew.invited')} />}
+      badge={member.status === 'invited' && <Badge label={t('teams.members.invited')} />}
       onPress={() => runAfterDismissal(() => onSelect(member.id))}
     />
   );
@@ -40,8 +40,8 @@ export function ViewAsPicker({ eventDetail, onSelect, onClose }) {
       onClose={onClose}
     >
       <SearchableList
-        searchLabel={t('event.crew.search')}
-        noResultsMessage={t('event.crew.noResults')}
+        searchLabel={t('teams.members.search')}
+        noResultsMessage={t('teams.members.noResults')}
         searchItems={query => searchMembers(crew, query)}
         keyExtractor={member => member.id}
         renderItem={renderMember}

@@ -51,7 +51,7 @@ export function ReviewRow({ row, timeZone, isRevision, onToggle, onEdit }) {
   const { title, kind, location } = row.fields;
   const details = [
     formatSessionTimes(row.fields, timeZone),
-    t(`event.session.kind.${kind}`),
+    t(`common.sessionKind.${kind}`),
     location,
   ];
   return (

@@ -24,7 +24,7 @@ function listDifferences({ fields, stored }, timeZone) {
   const previousValues = [
     (changed.startsAt || changed.endsAt) && formatTimes(stored, timeZone),
     changed.title && stored.title,
-    changed.kind && i18n.t(`event.session.kind.${stored.kind}`),
+    changed.kind && i18n.t(`common.sessionKind.${stored.kind}`),
     changed.isTimeConfirmed && i18n.t('weekend.tbc'),
   ];
   return [

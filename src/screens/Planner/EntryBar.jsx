@@ -39,7 +39,7 @@ function EventBar({ bar, onOpen }) {
         event.name,
         event.venueName,
         event.team?.name,
-        event.status !== 'published' && t(`season.status.${event.status}`),
+        event.status !== 'published' && t(`common.eventStatus.${event.status}`),
         !event.isAssigned && t('planner.notOnCrew'),
       ]}
       fillStyle={fillStyle}

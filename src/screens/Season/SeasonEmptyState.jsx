@@ -36,18 +36,18 @@ export function SeasonEmptyState({ hasEvents, isCompact }) {
       </EmptyState>
     );
   }
-  const wordingKey = hasEvents ? 'season.nothingUpcoming' : 'season.empty';
+  const stateName = hasEvents ? 'nothingUpcoming' : 'empty';
   return (
     <View style={!isCompact && styles.fullSize}>
       <EmptyState
         icon={isCompact ? Flag : undefined}
-        title={t(`${wordingKey}.title`)}
-        message={t(`${wordingKey}.message`)}
+        title={t(`season.${stateName}.title`)}
+        message={t(`season.${stateName}.message`)}
       >
         <Button {...addEventProps} />
         <Button
           variant="secondary"
-          label={t('season.joinTeam')}
+          label={t('teams.join.title')}
           onPress={() => navigation.navigate('JoinTeam')}
         />
       </EmptyState>

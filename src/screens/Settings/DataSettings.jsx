@@ -18,7 +18,7 @@ export function DataSettings() {
     <ListGroup label={t('settings.data.heading')}>
       <ListRow
         icon={ShieldCheck}
-        title={t('settings.data.whatTeamsSee')}
+        title={t('planner.shared.title')}
         onPress={() => navigation.navigate('SharedAvailability')}
       />
       <ExportRow />

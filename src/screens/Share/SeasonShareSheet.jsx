@@ -76,7 +76,7 @@ export function SeasonShareSheet() {
       <CalendarOptions
         fixedRow={{
           icon: CalendarDays,
-          title: t('timetable.share.eventCount', { count: events.length }),
+          title: t('teams.eventCount', { count: events.length }),
           subtitle: t('timetable.share.eventsHint'),
         }}
         options={options}

@@ -49,7 +49,11 @@ export function BusyDateRow({ row: { section, range } }) {
       <Card accessible style={styles.card}>
         <ListRow
           title={formatRangeWithYear(range)}
-          subtitle={t(`planner.shared.${range.change ?? 'dayCount'}`, { count: countDays(range) })}
+          subtitle={
+            range.change
+              ? t(`planner.shared.change.${range.change}`)
+              : t('common.dayCount', { count: countDays(range) })
+          }
           badge={range.change ? <QueuedBadge /> : <Badge label={t('planner.shared.busy')} />}
         />
       </Card>

@@ -55,7 +55,7 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
         count: changes.length,
         duration: formatDuration(Math.abs(minuteCount)),
       }),
-      action: { label: t('timetable.shift.undo'), onPress: () => undoMove(undoChanges) },
+      action: { label: t('common.undo'), onPress: () => undoMove(undoChanges) },
     });
   });
 

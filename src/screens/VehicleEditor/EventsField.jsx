@@ -80,7 +80,8 @@ function EventPicker({ title, events, today, selectedIds, onChange, onClose }) {
     const isOverlapping =
       openIds.has(event.id) &&
       selectedOpenEvents.some(other => other !== event && getOverlap(other, event));
-    const closedKey = event.status === 'cancelled' ? 'cancelled' : 'past';
+    const closedKey =
+      event.status === 'cancelled' ? 'common.eventStatus.cancelled' : 'workspace.events.past';
     return {
       key: event.id,
       title: event.name,
@@ -88,7 +89,7 @@ function EventPicker({ title, events, today, selectedIds, onChange, onClose }) {
       badge: isOverlapping ? (
         <Badge tone="danger" label={t('workspace.vehicle.overlaps')} />
       ) : (
-        !openIds.has(event.id) && <Badge label={t(`workspace.events.${closedKey}`)} />
+        !openIds.has(event.id) && <Badge label={t(closedKey)} />
       ),
       isChecked: selection.has(event.id),
       onPress: () => onChange(toggleIds(selectedIds, [event.id])),

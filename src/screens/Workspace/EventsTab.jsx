@@ -101,14 +101,14 @@ function EventRow({ event, busyCount }) {
   const navigation = useNavigation();
   const badges = [
     event.status === 'published' && (
-      <Badge key="published" tone="success" label={t('workspace.events.published')} />
+      <Badge key="published" tone="success" label={t('common.eventStatus.published')} />
     ),
     busyCount > 0 && (
       <Badge
         key="busy"
         tone="danger"
         icon={TriangleAlert}
-        label={t('workspace.events.busyCount', { count: busyCount })}
+        label={t('event.crew.busyCount', { count: busyCount })}
       />
     ),
   ];
