@@ -48,11 +48,39 @@ function getFormatter(timeZone) {
   return formatterByZone.get(timeZone);
 }
 
+function readOffsetMinutes(epochMs, timeZone) {
+  const formatted = getFormatter(timeZone).format(new Date(epochMs));
+  const [month, day, year, hour, minute] = formatted.match(/\d+/g);
+  const wallMs = Date.parse(`${year.padStart(4, '0')}-${month}-${day}T${hour}:${minute}:00Z`);
+  return wallMs / MS_PER_MINUTE - Math.floor(epochMs / MS_PER_MINUTE);
+}
+
+// A weekend converts hundreds of instants on a few days, and on Hermes each `format` is a call into
+// the operating system.
+const offsetByZoneAndDay = new Map();
+
+function getDayStartOffset(utcDayIndex, timeZone) {
+  const key = `${timeZone} ${utcDayIndex}`;
+  if (!offsetByZoneAndDay.has(key)) {
+    offsetByZoneAndDay.set(key, readOffsetMinutes(utcDayIndex * MS_PER_DAY, timeZone));
+  }
+  return offsetByZoneAndDay.get(key);
+}
+
+/** Minutes by which `timeZone` is ahead of UTC at `instant`. */
+export function getOffsetMinutes(instant, timeZone) {
+  const epochMs = new Date(instant).getTime();
+  const utcDayIndex = Math.floor(epochMs / MS_PER_DAY);
+  const offsetMinutes = getDayStartOffset(utcDayIndex, timeZone);
+  // No zone changes its clocks twice in one day.
+  const hasClockChange = offsetMinutes !== getDayStartOffset(utcDayIndex + 1, timeZone);
+  return hasClockChange ? readOffsetMinutes(epochMs, timeZone) : offsetMinutes;
+}
+
 /** @returns {{ date: string, time: string }} `YYYY-MM-DD` and `HH:mm` on the clocks of `timeZone`. */
 export function getWallTime(instant, timeZone) {
-  const formatted = getFormatter(timeZone).format(new Date(instant));
-  const [month, day, year, hour, minute] = formatted.match(/\d+/g);
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  const [date, time] = addMinutes(instant, getOffsetMinutes(instant, timeZone)).split('T');
+  return { date, time: time.slice(0, 5) };
 }
 
 export function formatTime(instant, timeZone) {
@@ -70,13 +98,6 @@ export function hasDateEnded(date, now, timeZone) {
   return Math.abs(msSinceUtcEnd) >= MS_PER_DAY
     ? msSinceUtcEnd > 0
     : getLocalDate(now, timeZone) > date;
-}
-
-/** Minutes by which `timeZone` is ahead of UTC at `instant`. */
-export function getOffsetMinutes(instant, timeZone) {
-  const { date, time } = getWallTime(instant, timeZone);
-  const instantMinutes = Math.floor(new Date(instant).getTime() / MS_PER_MINUTE);
-  return Date.parse(`${date}T${time}:00Z`) / MS_PER_MINUTE - instantMinutes;
 }
 
 /** `UTC`, `UTC+2` or `UTC−3:30`. */

@@ -14,6 +14,16 @@ describe('wall time of an instant', () => {
     expect(getLocalDate('2026-11-22T04:00:00.000Z', 'America/Los_Angeles')).toBe('2026-11-21');
   });
 
+  it.each([
+    ['2026-03-29T00:59:00.000Z', 'Europe/Berlin', '01:59'],
+    ['2026-03-29T01:00:00.000Z', 'Europe/Berlin', '03:00'],
+    // Israel changes its clocks exactly at the start of a UTC day.
+    ['2026-03-26T23:59:00.000Z', 'Asia/Jerusalem', '01:59'],
+    ['2026-03-27T00:00:00.000Z', 'Asia/Jerusalem', '03:00'],
+  ])('changes on the minute: %s in %s is %s', (instant, timeZone, expected) => {
+    expect(formatTime(instant, timeZone)).toBe(expected);
+  });
+
   it('shows true local time on both sides of a clock change', () => {
     expect(formatTime('2026-03-28T09:00:00.000Z', 'Europe/Berlin')).toBe('10:00');
     expect(formatTime('2026-03-29T08:00:00.000Z', 'Europe/Berlin')).toBe('10:00');
