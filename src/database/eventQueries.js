@@ -44,11 +44,10 @@ async function getTimetable(execute, eventId) {
   const scopeKey = getEventScopeKey(eventId);
   const listRows = entity =>
     selectScopeRows(execute, { scopeKey, entity, order: "data ->> 'startsAt'" });
-  return {
-    sessions: await listRows('session'),
-    scheduleItems: await listRows('scheduleItem'),
-    meals: await listRows('meal'),
-  };
+  const [sessions, scheduleItems, meals] = await Promise.all(
+    ['session', 'scheduleItem', 'meal'].map(listRows),
+  );
+  return { sessions, scheduleItems, meals };
 }
 
 /** Unlike `getEventDetail`, reads no members. `events` are rows of `listEvents`. */
@@ -71,19 +70,25 @@ export async function getEventDetail(execute, { userId, eventId }) {
   const scopeKey = getEventScopeKey(eventId);
   const listRows = (entity, order) => selectScopeRows(execute, { scopeKey, entity, order });
   const membershipIds = new Set(teamDetail.memberships.map(({ id }) => id));
-  const assignments = await listRows('eventAssignment', 'membership_id');
-  return {
-    ...teamDetail,
-    event,
-    canEdit: canEditEvent(event, teamDetail.membership),
-    assignments: assignments.filter(({ membershipId }) => membershipIds.has(membershipId)),
-    ...(await getTimetable(execute, eventId)),
-    hotels: await listRows('hotel', "data ->> 'checkIn', data ->> 'name', data ->> 'note'"),
-    travelLegs: await selectRows(
+  // Sent together, because each awaited statement costs a round trip to the database's thread.
+  const [assignments, timetable, hotels, travelLegs] = await Promise.all([
+    listRows('eventAssignment', 'membership_id'),
+    getTimetable(execute, eventId),
+    listRows('hotel', "data ->> 'checkIn', data ->> 'name', data ->> 'note'"),
+    selectRows(
       execute,
       "entity = 'travelLeg' AND data ->> 'eventId' = ? ORDER BY data ->> 'departAt', entity_id",
       [eventId],
     ),
+  ]);
+  return {
+    ...teamDetail,
+    ...timetable,
+    event,
+    canEdit: canEditEvent(event, teamDetail.membership),
+    assignments: assignments.filter(({ membershipId }) => membershipIds.has(membershipId)),
+    hotels,
+    travelLegs,
   };
 }
 
