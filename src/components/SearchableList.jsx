@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { List } from './List';
 import { useListContentStyle } from './Screen';
 import { SearchInput } from './SearchInput';
 import { Text } from './Text';
@@ -38,7 +38,7 @@ export function SearchableList({
         )}
         {shortcuts}
       </View>
-      <FlashList
+      <List
         key={query}
         data={searchItems(query)}
         keyboardShouldPersistTaps="handled"

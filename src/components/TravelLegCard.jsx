@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '../domain/dateFormat.js';
-import { getLocalDate } from '../domain/time.js';
-import { formatTabTime } from '../domain/timeline.js';
+import { formatArrivalTime } from '../domain/timeline.js';
 import { getLegTitle } from '../i18n/rowTitles';
 import { spacing } from '../theme';
 import { BadgeRow, QueuedBadge } from './Badge';
@@ -17,10 +16,7 @@ export function TravelLegCard({ leg }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const departure = formatDateTime(leg.departAt, leg.departTz, 'dayMonth');
-  const arrival = formatTabTime(leg.arriveAt, {
-    timeZone: leg.arriveTz,
-    tabDate: getLocalDate(leg.departAt, leg.departTz),
-  });
+  const arrival = formatArrivalTime(leg);
   const details = [`${departure}–${arrival}`, leg.teamId && t('travel.bookedByTeam')];
 
   const openLeg = () =>

@@ -71,6 +71,11 @@ export function formatDateRange({ startDate, endDate }) {
     : `${formatDate(startDate, 'dayMonth')} – ${endText}`;
 }
 
+/** `May`, or `May 2028` when `today` is in another year. */
+export function formatMonthHeading(month, today) {
+  return formatDate(month, month.slice(0, 4) === today.slice(0, 4) ? 'month' : 'monthYear');
+}
+
 /** `35 min`, `1 h` or `1 h 30 min`. */
 export function formatDuration(minuteCount) {
   const hours = Math.floor(minuteCount / 60);

@@ -1,4 +1,4 @@
-import { formatDate, formatDateRange, formatDuration } from './dateFormat.js';
+import { formatDate, formatDateRange, formatDuration, formatMonthHeading } from './dateFormat.js';
 
 it('shows the stored date in every device zone', () => {
   expect(formatDate('2027-05-03', 'full')).toBe('Mon 3 May 2027');
@@ -27,4 +27,11 @@ it.each([
   [1470, '24 h 30 min'],
 ])('formats %i minutes as %s', (minuteCount, expected) => {
   expect(formatDuration(minuteCount)).toBe(expected);
+});
+
+it.each([
+  ['2027-12', 'December'],
+  ['2028-01', 'January 2028'],
+])('heads the month %s as %s in May 2027', (month, expected) => {
+  expect(formatMonthHeading(month, '2027-05-03')).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import { hasDateEnded } from './time.js';
 
-/** The fields whose change can make someone be in the wrong place, or there at the wrong time. */
+/** The fields that get a change mark: those that decide where and when a member is expected. */
 export const TRACKED_FIELDS = {
   event: ['startDate', 'endDate', 'status', 'venueName', 'venueAddress', 'venueTz'],
   session: ['startsAt', 'endsAt', 'isTimeConfirmed', 'location'],

@@ -129,6 +129,11 @@ export function formatTabTime(instant, options) {
   return suffix ? `${time} ${suffix}` : time;
 }
 
+/** A leg's arrival in its own zone, relative to the date on which it departs: `07:30 +1`. */
+export function formatArrivalTime({ departAt, departTz, arriveAt, arriveTz }) {
+  return formatTabTime(arriveAt, { timeZone: arriveTz, tabDate: getLocalDate(departAt, departTz) });
+}
+
 /** The offsets of `timeZone` during the venue date `date`: two on the day that its clocks change. */
 export function listDayOffsets(date, { venueTz, timeZone }) {
   // Some zones change their clocks at midnight, which then does not exist.

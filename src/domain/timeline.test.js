@@ -1,6 +1,7 @@
 import {
   buildTimeline,
   findNextItems,
+  formatArrivalTime,
   formatTabTime,
   getDefaultDayTab,
   getLastItemBoundary,
@@ -182,4 +183,14 @@ describe('getLastItemBoundary', () => {
   ])('at %s is "%s"', (now, expected) => {
     expect(getLastItemBoundary(items, now)).toBe(expected);
   });
+});
+
+it('dates an arrival from the local date of the departure', () => {
+  const leg = {
+    departAt: '2027-05-06T10:00:00.000Z',
+    departTz: 'Europe/Berlin',
+    arriveAt: '2027-05-06T22:30:00.000Z',
+    arriveTz: 'Asia/Tokyo',
+  };
+  expect(formatArrivalTime(leg)).toBe('07:30 +1');
 });

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
+import { List } from '../components/List';
 import { Screen, useListContentStyle } from '../components/Screen';
 import { BackHeader } from '../components/ScreenHeader';
 import { SectionHeading } from '../components/SectionHeading';
@@ -53,7 +53,7 @@ export function OutboxScreen() {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <FlashList
+      <List
         data={buildRows(entries ?? [])}
         renderItem={renderRow}
         keyExtractor={row => row.id}

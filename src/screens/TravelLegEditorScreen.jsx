@@ -1,5 +1,4 @@
 import { EditableEvent } from '../components/EditableEvent';
-import { useAuthState } from '../hooks/useAuthState';
 import { useBlocks } from '../hooks/useBlocks';
 import { useEvents } from '../hooks/useEvents';
 import { useProfile } from '../hooks/useProfile';
@@ -14,17 +13,15 @@ import { TeamBookingEditor } from './TravelLegEditor/TeamBookingEditor';
  */
 export function TravelLegEditorScreen({ route }) {
   const { isTeamBooking, ...params } = route.params ?? {};
-  const { user } = useAuthState();
   const { data: profile } = useProfile();
   const { data: legs } = useTravelLegs();
   const { data: events } = useEvents();
   const { data: blocks } = useBlocks();
 
-  if (!user || profile === undefined || !legs || !events || !blocks) {
+  if (!profile || !legs || !events || !blocks) {
     return null;
   }
-  // The profile row is absent until the first sync.
-  const editorProps = { ...params, homeTimeZone: (profile ?? user).homeTz };
+  const editorProps = { ...params, homeTimeZone: profile.homeTz };
   if (isTeamBooking) {
     return (
       <EditableEvent isSheet eventId={params.eventId}>

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { List } from '../../components/List';
 import { useListContentStyle } from '../../components/Screen';
 import { ModalSheet } from '../../components/Sheet';
 import { formatDateRange } from '../../domain/dateFormat.js';
@@ -39,7 +39,7 @@ export function ConflictSheet({ conflicts, onSelect, onClose }) {
 function LongConflictList({ conflicts, onSelect }) {
   const listContentStyle = useListContentStyle();
   return (
-    <FlashList
+    <List
       data={conflicts}
       keyExtractor={getConflictKey}
       renderItem={({ item }) => <ConflictRow conflict={item} onSelect={onSelect} />}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { showErrorToast } from '../../components/showErrorToast';
 import { Text } from '../../components/Text';
 import { useAcknowledgeChanges } from '../../hooks/useAcknowledgeChanges';
 import { useDisplayZone } from '../../hooks/useDisplayZone';
@@ -45,7 +46,7 @@ export function ChangeList({ event, changes }) {
         <Button
           isCompact
           label={t('weekend.changes.dismiss')}
-          onPress={() => acknowledgeChanges(event.id)}
+          onPress={() => acknowledgeChanges(event.id).catch(showErrorToast)}
         />
       )}
     </Card>

@@ -6,8 +6,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ICON_BY_TRAVEL_MODE, ICON_BY_VEHICLE_KIND } from '../../components/entityIcons';
 import { formatDate, formatDateTime } from '../../domain/dateFormat.js';
-import { getLocalDate } from '../../domain/time.js';
-import { formatTabTime } from '../../domain/timeline.js';
+import { formatArrivalTime } from '../../domain/timeline.js';
 import { useDateClock } from '../../hooks/useDateClock';
 import { formatPlateOrNumber, getLegTitle } from '../../i18n/rowTitles';
 import { spacing, useIsLargeText } from '../../theme';
@@ -52,10 +51,7 @@ export const LogisticsCards = memo(function Cards({ view, changes }) {
     title: getLegTitle(leg),
     lines: [
       t('weekend.leg.arrives', {
-        time: formatTabTime(leg.arriveAt, {
-          timeZone: leg.arriveTz,
-          tabDate: getLocalDate(leg.departAt, leg.departTz),
-        }),
+        time: formatArrivalTime(leg),
       }),
       leg.bookingRef && t('weekend.leg.reference', { reference: leg.bookingRef }),
     ],

@@ -3,7 +3,7 @@ import { ICON_BY_TRAVEL_MODE } from '../../components/entityIcons';
 import { TimedCard } from '../../components/TimedCard';
 import { formatDuration } from '../../domain/dateFormat.js';
 import { getMinutesBetween, getOffsetMinutes, getZoneCity } from '../../domain/time.js';
-import { formatTabTime } from '../../domain/timeline.js';
+import { formatArrivalTime, formatTabTime } from '../../domain/timeline.js';
 import { formatAbsentCrew, formatMemberNames } from '../../i18n/memberNames';
 import { getLegTitle } from '../../i18n/rowTitles';
 
@@ -31,7 +31,7 @@ export function JourneyCard({ journey: { date, legs }, eventDetail, onPress }) {
   return (
     <TimedCard
       startText={formatTabTime(leg.departAt, { timeZone: leg.departTz, tabDate: date })}
-      endText={formatTabTime(leg.arriveAt, { timeZone: leg.arriveTz, tabDate: date })}
+      endText={formatArrivalTime(leg)}
       icon={ICON_BY_TRAVEL_MODE[leg.mode]}
       title={getLegTitle(leg)}
       details={[

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { BlockRow } from '../../components/BlockRow';
 import { EventRow } from '../../components/EventRow';
 import { SectionHeading } from '../../components/SectionHeading';
-import { formatDate } from '../../domain/dateFormat.js';
+import { formatMonthHeading } from '../../domain/dateFormat.js';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
 
@@ -22,10 +22,10 @@ export const SeasonRow = memo(({ row }) => {
 
 const MonthRow = memo(function Month({ month, trackDayCount }) {
   const { t } = useTranslation();
-  const isThisYear = useToday().slice(0, 4) === month.slice(0, 4);
+  const today = useToday();
   return (
     <SectionHeading
-      title={formatDate(month, isThisYear ? 'month' : 'monthYear')}
+      title={formatMonthHeading(month, today)}
       detail={trackDayCount > 0 && t('season.trackDays', { count: trackDayCount })}
       style={styles.month}
     />

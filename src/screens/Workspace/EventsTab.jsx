@@ -15,7 +15,7 @@ import { SyncRefreshControl } from '../../components/SyncRefreshControl';
 import { EmptyTab } from '../../components/team/EmptyTab';
 import { Text } from '../../components/Text';
 import { getMonth } from '../../domain/calendarDate.js';
-import { formatDate } from '../../domain/dateFormat.js';
+import { formatMonthHeading } from '../../domain/dateFormat.js';
 import { spacing } from '../../theme';
 
 /** Puts a `{ id: month, eventCount }` heading before each month's events. */
@@ -44,12 +44,12 @@ export function EventsTab({ schedule: { today, events, conflicts }, onAdd }) {
   const renderItem = ({ item }) =>
     item.eventCount ? (
       <SectionHeading
-        title={formatDate(item.id, item.id.startsWith(today.slice(0, 4)) ? 'month' : 'monthYear')}
+        title={formatMonthHeading(item.id, today)}
         detail={t('teams.eventCount', { count: item.eventCount })}
         style={styles.heading}
       />
     ) : (
-      <EventRow
+      <TeamEventRow
         event={item}
         busyCount={conflicts.filter(conflict => conflict.event.id === item.id).length}
       />
@@ -96,7 +96,7 @@ export function EventsTab({ schedule: { today, events, conflicts }, onAdd }) {
   );
 }
 
-function EventRow({ event, busyCount }) {
+function TeamEventRow({ event, busyCount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const badges = [
