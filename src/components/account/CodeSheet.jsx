@@ -14,7 +14,14 @@ import { Text } from '../Text';
  * Asks for a mailed code. `accountForm` is a result of `useAccountForm` with a `code` value, and
  * `children` are its further fields.
  */
-export function CodeSheet({ accountForm, message, submitLabel, onResend, onClose, children }) {
+export function CodeSheet({
+  accountForm,
+  message,
+  submitLabel,
+  onResend,
+  children,
+  ...sheetProps
+}) {
   const { t } = useTranslation();
   const { form, errorNotice, catchSubmitError, submitButtonProps } = accountForm;
   const [wasResent, setWasResent] = useState(false);
@@ -37,7 +44,7 @@ export function CodeSheet({ accountForm, message, submitLabel, onResend, onClose
 
   return (
     <FormProvider {...form}>
-      <ModalSheet title={t('auth.code.title')} footer={footer} onClose={onClose}>
+      <ModalSheet title={t('auth.code.title')} footer={footer} {...sheetProps}>
         <Text color="textMuted">{message}</Text>
         {wasResent && (
           <Notice role="status" tone="success" icon={MailCheck} message={t('auth.code.resent')} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeSheet } from '../../components/account/CodeSheet';
 import { NewPasswordField } from '../../components/account/CredentialFields';
 import { useAccountForm } from '../../components/account/useAccountForm';
+import { useModalDismissal } from '../../components/useModalDismissal';
 import { newPasswordFormSchema } from '../../domain/forms/accountForms.js';
 import { useAuthActions } from '../../hooks/useAuthActions';
 
@@ -10,6 +11,7 @@ import { useAuthActions } from '../../hooks/useAuthActions';
 export function NewPasswordSheet({ email, onSignedIn, onClose }) {
   const { t } = useTranslation();
   const { confirmPasswordReset, requestPasswordReset, signIn } = useAuthActions();
+  const { modalProps, runAfterDismissal } = useModalDismissal();
   // A code works once, so a retry after a failed sign-in must not confirm it again.
   const savedPasswordRef = useRef(null);
   const accountForm = useAccountForm({
@@ -22,12 +24,16 @@ export function NewPasswordSheet({ email, onSignedIn, onClose }) {
         savedPasswordRef.current = newPassword;
       }
       await signIn({ email, password: newPassword });
-      onSignedIn();
+      runAfterDismissal(() => {
+        onClose();
+        onSignedIn();
+      });
     },
   });
 
   return (
     <CodeSheet
+      {...modalProps}
       accountForm={accountForm}
       message={t('auth.code.sentIfKnown', { email })}
       submitLabel={t('auth.reset.submit')}
