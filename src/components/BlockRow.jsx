@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BadgeRow, QueuedBadge } from './Badge';
 import { DatedRow } from './DatedRow';
@@ -9,10 +8,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { formatDateRange } from '../domain/dateFormat.js';
+import { i18n } from '../i18n/i18n';
 import { createStyleHook, MIN_TOUCH_SIZE, radii, spacing } from '../theme';
 
 export const BlockRow = memo(function Row({ block }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const timeRange = !block.allDay && [block.startTime, block.endTime].filter(Boolean).join('–');
@@ -28,7 +27,7 @@ export const BlockRow = memo(function Row({ block }) {
         <View style={styles.content}>
           <View style={styles.summary}>
             <Text variant="control" color="textMuted">
-              {t(`common.blockType.${block.type}`)}
+              {i18n.t(`common.blockType.${block.type}`)}
             </Text>
             <Text variant="caption" color="textMuted">
               {formatDateRange(block)}

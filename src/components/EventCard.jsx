@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../i18n/i18n';
 import { getVenueAndDates } from '../i18n/rowTitles';
 import { radii, spacing, useColors, useIsLargeText, useTeamColors } from '../theme';
 import { Badge, BadgeRow, QueuedBadge } from './Badge';
@@ -11,14 +11,13 @@ import { Text } from './Text';
  * badges itself; `badges` are further keyed `Badge` elements and `trailing` stands at the right.
  */
 export function EventCard({ event, badges = [], trailing, onPress }) {
-  const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const { mark } = useTeamColors(event.team?.colour);
   const isCancelled = event.status === 'cancelled';
   const allBadges = [
     event.status !== 'published' && (
-      <Badge key="status" label={t(`common.eventStatus.${event.status}`)} />
+      <Badge key="status" label={i18n.t(`common.eventStatus.${event.status}`)} />
     ),
     event.isQueued && <QueuedBadge key="queued" />,
     ...badges,
@@ -28,7 +27,7 @@ export function EventCard({ event, badges = [], trailing, onPress }) {
     <Card onPress={onPress} style={styles.card}>
       <View
         role="img"
-        aria-label={event.team?.name ?? t('common.personal')}
+        aria-label={event.team?.name ?? i18n.t('common.personal')}
         style={[styles.bar, { backgroundColor: isCancelled ? colors.textDisabled : mark }]}
       />
       <View style={styles.content}>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from './Badge';
 import { CountdownLabel } from './CountdownLabel';
 import { DatedRow } from './DatedRow';
@@ -29,7 +28,6 @@ export function EventRow({ event, conflicts }) {
 }
 
 const LabelledEventRow = memo(function Row({ event, conflictLabel }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const countdown = getCountdown(event, useDateClock());
   const badges = [
@@ -37,7 +35,7 @@ const LabelledEventRow = memo(function Row({ event, conflictLabel }) {
       <Badge
         key="changes"
         tone="warning"
-        label={t('season.changes', { count: event.changeCount })}
+        label={i18n.t('season.changes', { count: event.changeCount })}
       />
     ),
     conflictLabel && (

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { palettes } from './colors.js';
 import { getTeamColors } from './teamColors.js';
@@ -22,9 +22,12 @@ export function useColors() {
   return palettes[useScheme()];
 }
 
+// Every row of a team asks for the same shades, and finding them takes a contrast search.
+const teamColorsByKey = {};
+
 export function useTeamColors(teamColour) {
   const scheme = useScheme();
-  return useMemo(() => getTeamColors(teamColour, scheme), [teamColour, scheme]);
+  return (teamColorsByKey[`${scheme} ${teamColour}`] ??= getTeamColors(teamColour, scheme));
 }
 
 /** True when the system's text size is large enough that rows should stack vertically. */

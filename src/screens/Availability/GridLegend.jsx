@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
@@ -7,7 +8,7 @@ import { MAX_GRID_FONT_SCALE } from './gridLayout';
 
 const STATES = ['free', 'assigned', 'busy', 'conflict'];
 
-export function GridLegend({ teamColors, hint }) {
+export const GridLegend = memo(function Legend({ teamColors, hint }) {
   const { t } = useTranslation();
   const cellStyles = useCellStyles();
   const textProps = {
@@ -31,7 +32,7 @@ export function GridLegend({ teamColors, hint }) {
       <Text {...textProps}>{hint}</Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: { gap: spacing.xxs, paddingHorizontal: spacing.edge, paddingVertical: spacing.sm },

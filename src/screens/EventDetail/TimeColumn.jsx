@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { getTabTime } from '../../domain/timeline.js';
+import { i18n } from '../../i18n/i18n';
 import { spacing, typography, useIsLargeText } from '../../theme';
 
 /**
@@ -9,7 +9,6 @@ import { spacing, typography, useIsLargeText } from '../../theme';
  * `isWide` leaves room for "+1" after the start.
  */
 export function TimeColumn({ item, timeZone, tabDate, isWide }) {
-  const { t } = useTranslation();
   const isLargeText = useIsLargeText();
   const columnStyle = isLargeText ? styles.line : [styles.column, isWide && styles.wideColumn];
   const getTime = instant => getTabTime(instant, { timeZone, tabDate });
@@ -17,7 +16,7 @@ export function TimeColumn({ item, timeZone, tabDate, isWide }) {
   if (!item.isTimeConfirmed) {
     return (
       <View style={columnStyle}>
-        <Text variant="time">{t('weekend.tbc')}</Text>
+        <Text variant="time">{i18n.t('weekend.tbc')}</Text>
       </View>
     );
   }
@@ -25,7 +24,7 @@ export function TimeColumn({ item, timeZone, tabDate, isWide }) {
     return (
       <View style={columnStyle}>
         <Text variant="caption" color="textMuted">
-          {t('weekend.until')}
+          {i18n.t('weekend.until')}
         </Text>
         <Time variant="time" {...getTime(item.endsAt)} />
       </View>

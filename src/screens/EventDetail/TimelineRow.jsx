@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, BadgeRow, QueuedBadge } from '../../components/Badge';
 import { Card } from '../../components/Card';
@@ -28,7 +27,6 @@ function getItemSubtitle(item) {
 }
 
 export const TimelineRow = memo(({ item, timeZone, tabDate, isOtherZone, isRunning }) => {
-  const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
@@ -70,14 +68,16 @@ export const TimelineRow = memo(({ item, timeZone, tabDate, isOtherZone, isRunni
           )}
           {(isRunning || item.change || item.needsAssignee || item.isQueued) && (
             <BadgeRow style={styles.badges}>
-              {isRunning && <Badge tone="live" label={t('weekend.now')} />}
+              {isRunning && <Badge tone="live" label={i18n.t('weekend.now')} />}
               {item.change && <Badge tone="warning" label={getChangeMark(item.change, timeZone)} />}
-              {item.needsAssignee && <Badge tone="warning" label={t('weekend.item.unassigned')} />}
+              {item.needsAssignee && (
+                <Badge tone="warning" label={i18n.t('weekend.item.unassigned')} />
+              )}
               {item.isQueued && <QueuedBadge />}
             </BadgeRow>
           )}
         </View>
-        {isHighlighted && <Badge tone="accent" label={t('weekend.you')} />}
+        {isHighlighted && <Badge tone="accent" label={i18n.t('weekend.you')} />}
       </Card>
     </Touchable>
   );

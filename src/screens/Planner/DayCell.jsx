@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ICON_BY_TRAVEL_MODE } from '../../components/entityIcons';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDate } from '../../domain/dateFormat.js';
+import { i18n } from '../../i18n/i18n';
 import { createStyleHook, radii, spacing } from '../../theme';
 import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 
@@ -21,20 +21,19 @@ export const DayCell = memo(function Cell({
   isInMonth,
   onOpen,
 }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const dateColor = isInMonth ? 'text' : 'textMuted';
   const labelParts = [
     formatDate(date, 'full'),
-    isToday && t('planner.day.today'),
-    travelMode && t('planner.day.travel'),
-    hasConflict && t('planner.day.overlap'),
+    isToday && i18n.t('planner.day.today'),
+    travelMode && i18n.t('planner.day.travel'),
+    hasConflict && i18n.t('planner.day.overlap'),
   ];
 
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      accessibilityHint={t('planner.day.hint')}
+      accessibilityHint={i18n.t('planner.day.hint')}
       onPress={() => onOpen('BlockEditor', { date })}
       style={styles.cell}
     >

@@ -1,5 +1,4 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ICON_BY_BLOCK_TYPE } from '../../components/entityIcons';
 import { Icon } from '../../components/Icon';
@@ -7,6 +6,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { isAttendedEvent } from '../../domain/conflicts.js';
 import { formatDateRange } from '../../domain/dateFormat.js';
+import { i18n } from '../../i18n/i18n';
 import { spacing, useColors, useTeamColors } from '../../theme';
 import { getLaneFrame, MAX_GRID_FONT_SCALE } from './gridMetrics';
 
@@ -22,7 +22,6 @@ export function EntryBar({ bar, onOpen }) {
 /** An event that the user does not attend is only outlined. */
 function EventBar({ bar, onOpen }) {
   const { event } = bar.entry;
-  const { t } = useTranslation();
   const colors = useColors();
   const { mark, tint } = useTeamColors(event.team?.colour);
   const isCancelled = event.status === 'cancelled';
@@ -39,8 +38,8 @@ function EventBar({ bar, onOpen }) {
         event.name,
         event.venueName,
         event.team?.name,
-        event.status !== 'published' && t(`common.eventStatus.${event.status}`),
-        !event.isAssigned && t('planner.notOnCrew'),
+        event.status !== 'published' && i18n.t(`common.eventStatus.${event.status}`),
+        !event.isAssigned && i18n.t('planner.notOnCrew'),
       ]}
       fillStyle={fillStyle}
       onPress={() => onOpen('EventDetail', { eventId: event.id })}
@@ -54,9 +53,8 @@ function EventBar({ bar, onOpen }) {
 
 function BlockBar({ bar, onOpen }) {
   const { block } = bar.entry;
-  const { t } = useTranslation();
   const colors = useColors();
-  const typeName = t(`common.blockType.${block.type}`);
+  const typeName = i18n.t(`common.blockType.${block.type}`);
   const hasRoomForText = bar.columnCount > 1;
 
   return (
@@ -77,8 +75,7 @@ function BlockBar({ bar, onOpen }) {
 }
 
 function BarButton({ bar, row, labelParts, fillStyle, onPress, children }) {
-  const { t } = useTranslation();
-  const label = [...labelParts, formatDateRange(row), row.isQueued && t('common.queued')]
+  const label = [...labelParts, formatDateRange(row), row.isQueued && i18n.t('common.queued')]
     .filter(Boolean)
     .join(', ');
 

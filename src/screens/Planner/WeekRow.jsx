@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { getMonth } from '../../domain/calendarDate.js';
 import { formatDate } from '../../domain/dateFormat.js';
 import { countHiddenBars } from '../../domain/plannerMonth.js';
+import { i18n } from '../../i18n/i18n';
 import { createStyleHook, MIN_TOUCH_SIZE, spacing } from '../../theme';
 import { DayCell } from './DayCell';
 import { EntryBar } from './EntryBar';
@@ -15,7 +15,6 @@ const MAX_LANE_COUNT = 4;
 
 /** Seven days with their bars. In a crowded week the last lane counts the rest and reveals them. */
 export function WeekRow({ week, month, today, onOpen }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [expandedStartDate, setExpandedStartDate] = useState(null);
   const isCollapsed = week.laneCount > MAX_LANE_COUNT && expandedStartDate !== week.startDate;
@@ -26,7 +25,7 @@ export function WeekRow({ week, month, today, onOpen }) {
     count > 0 && (
       <Touchable
         key={columnIndex}
-        aria-label={t('planner.showHidden', {
+        aria-label={i18n.t('planner.showHidden', {
           count,
           date: formatDate(week.days[columnIndex].date, 'weekdayDayMonth'),
         })}
@@ -37,7 +36,7 @@ export function WeekRow({ week, month, today, onOpen }) {
         ]}
       >
         <Text variant="badge" color="accent" maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
-          {t('planner.hiddenCount', { count })}
+          {i18n.t('planner.hiddenCount', { count })}
         </Text>
       </Touchable>
     );
