@@ -46,7 +46,7 @@ it.each([
   ['editor', /^src\/(components\/form|domain\/forms)\/|\/(react-hook-form|@hookform|@vvo)\//],
   ['workspace', /^src\/domain\/(availability|eventCrew|crewAssignments)/],
   ['map', /VenueMap|\/react-native-maps\//],
-  ['import or export', /^src\/domain\/(timetable|calendarExport)|\/(papaparse|ics)\//],
+  ['import or export', /^src\/domain\/(timetable|calendarExport)|\/(papaparse|ical\.js)\//],
 ])('evaluates no %s code', async (_name, pattern) => {
   await startWithEvent();
 
