@@ -8,7 +8,7 @@ async function renderJoinTeam() {
   const app = await renderApp({ account });
   fireEvent.press(await screen.findByRole('button', { name: 'Join a team' }));
   await screen.findByText('jo@example.com');
-  return app;
+  return { ...app, account };
 }
 
 it('shares the address at which to be invited', async () => {
@@ -23,4 +23,12 @@ it('finds an invitation that was sent while the sheet is open', async () => {
   await manager.invite(await manager.createTeam(), 'jo@example.com', { jobTitle: 'Strategist' });
   fireEvent.press(screen.getByRole('button', { name: 'Check for invitations' }));
   expect(await screen.findByText(/^Join as Strategist\./)).toBeOnTheScreen();
+});
+
+it('returns to the sign-in screen when the account is deleted elsewhere', async () => {
+  const { account, setConnected } = await renderJoinTeam();
+  await account.request('POST /account/delete', { password: account.password });
+  await setConnected(false);
+  await setConnected(true);
+  expect(await screen.findByRole('button', { name: 'Create a free account' })).toBeOnTheScreen();
 });
