@@ -54,9 +54,13 @@ describe('lengths', () => {
   });
 
   it.each(['session', 'scheduleItem'])('limits a %s to 14 days', async entity => {
-    const eventId = await manager.create('event');
+    const personalEventId = await manager.create('event');
     const changes = ['2027-06-15T08:00:00.000Z', '2027-06-15T08:01:00.000Z'].map(endsAt =>
-      buildCreate(entity, { eventId, startsAt: '2027-06-01T08:00:00.000Z', endsAt }),
+      buildCreate(entity, {
+        eventId: personalEventId,
+        startsAt: '2027-06-01T08:00:00.000Z',
+        endsAt,
+      }),
     );
 
     await expectLimit(changes, '14 days');

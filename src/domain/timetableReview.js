@@ -3,7 +3,7 @@
 import { sessionFieldsSchema } from '../api/generated/schemas.js';
 import { createId } from './createId.js';
 import { pickChangedFields } from './rowChanges.js';
-import { normalizeSearchText } from './text.js';
+import { compareText, normalizeSearchText } from './text.js';
 import { addMinutes, getLocalDate, getMinutesBetween } from './time.js';
 import { matchSessions } from './timetable/sessionMatching.js';
 
@@ -26,7 +26,7 @@ const TEXT_SCHEMAS = {
 };
 
 function compareByStart(first, second) {
-  return Number(first.startsAt > second.startsAt) - Number(first.startsAt < second.startsAt);
+  return compareText(first.startsAt, second.startsAt);
 }
 
 function shortenText(text, fieldName) {
