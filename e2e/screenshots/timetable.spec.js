@@ -86,6 +86,7 @@ test('running late', async ({ demo, openPhone }) => {
 test('duplicate', async ({ demo, openPhone }) => {
   const phone = await openPhone(demo.manager, { now: DEMO_NOW });
   const { page } = phone;
+  await phone.waitUntilFirstSynced();
   await openOverviewFromSeason(page, EVENT_NAME);
   await pressLastButton(page, 'Duplicate event');
   await phone.capture('duplicate', { isDense: true });

@@ -46,7 +46,8 @@ test('team booking', async ({ demo, openPhone }) => {
   await page.getByRole('button', { name: 'Book travel' }).click();
   await pressSheetButton(page, 'Save');
   await expect(page.getByText('Choose at least one traveller.')).toBeVisible();
-  await phone.capture('team-booking-errors');
+  await expect(page.getByText('Choose a time.').first()).toBeVisible();
+  await phone.capture('team-booking-errors', { isDense: true });
   await pressSheetButton(page, 'Close');
 
   await page.getByRole('button', { name: 'Jonas Weber' }).first().click();

@@ -57,6 +57,7 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     borderRadius: radii.full,
     borderWidth: 1,
-    borderColor: colors.busy,
+    // Keeps the black and the white swatch visible on a sheet of nearly the same colour.
+    borderColor: colors.textDisabled,
   },
 }));
