@@ -134,6 +134,7 @@ test('a 24-hour race with 25 crew, 60 timetable rows, 13 rooms and 3 vehicles', 
   for (const rowName of ['Track sessions 60', 'Meals 9', 'Hotels 13 rooms', '2 cars, 1 truck']) {
     await expect(page.getByRole('button', { name: rowName })).toBeVisible();
   }
+  await expect(page.getByText(/^Offline/).filter({ visible: true })).toHaveCount(0);
   await phone.capture('endurance-overview');
   await pressButton(page, /^Hotels/);
   await phone.capture('endurance-rooms');

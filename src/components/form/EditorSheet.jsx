@@ -44,6 +44,9 @@ export function EditorSheet({
   const runWithoutPrompt = useDiscardPrompt(isDirty);
   const { errorNotice, catchSubmitError } = useSubmitError(form, fieldByErrorCode);
   const hasFieldError = Object.keys(errors).length > 0;
+  // The field that disables Save may be scrolled out of view. The summary takes the second button's
+  // height, so that the footer leaves room for the fields above the keyboard.
+  const isErrorSummaryShown = isSubmitted && hasFieldError;
 
   const commitEdit = writeChanges =>
     runWithoutPrompt(() =>
@@ -69,8 +72,7 @@ export function EditorSheet({
   const footer = (
     <>
       {errorNotice}
-      {/* The field that disables Save may be scrolled out of view. */}
-      {isSubmitted && hasFieldError && (
+      {isErrorSummaryShown && (
         <Text variant="captionStrong" color="danger" style={styles.errorSummary}>
           {t('validation.summary')}
         </Text>
@@ -81,7 +83,7 @@ export function EditorSheet({
         isLoading={isSubmitting}
         onPress={createSubmitHandler(onSave)}
       />
-      {secondarySave && (
+      {secondarySave && !isErrorSummaryShown && (
         <Button
           variant="link"
           label={secondarySave.label}
