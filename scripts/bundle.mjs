@@ -1,9 +1,10 @@
 // Builds both release bundles into build/, compiles them to Hermes bytecode and checks their content.
 // Arguments go to `react-native bundle`, for example `npm run bundle -- --max-workers 2`.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { getTestEmail, TEST_PASSWORD } from '../dev/testLogins.mjs';
 import { runReactNative } from './runReactNative.mjs';
@@ -43,19 +44,24 @@ function checkBundleContent(bundlePath) {
   assert.deepEqual(leakedValues, [], `${bundlePath} contains a test login`);
 }
 
-function compileBytecode(bundlePath) {
+async function compileBytecode(bundlePath) {
   const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
   const bytecodePath = `${bundlePath}.hbc`;
   const flags = ['-emit-binary', '-O', '-w', '-output-source-map'];
-  execFileSync(hermescPath, [...flags, '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
+  await promisify(execFile)(hermescPath, [...flags, '-out', bytecodePath, bundlePath]);
   return statSync(bytecodePath).size / BYTES_PER_MB;
 }
 
-for (const platform of ['android', 'ios']) {
+// hermesc uses one core, so it compiles one bundle while Metro builds the next.
+const compilations = ['android', 'ios'].map(platform => {
   const bundlePath = `build/${platform}/index.bundle`;
   buildBundle(platform, bundlePath);
   checkBundleContent(bundlePath);
-  const sizeMb = compileBytecode(bundlePath);
+  return { platform, sizePromise: compileBytecode(bundlePath) };
+});
+
+for (const { platform, sizePromise } of compilations) {
+  const sizeMb = await sizePromise;
   console.log(`${platform}: ${sizeMb.toFixed(2)} MB of bytecode (budget ${BYTECODE_BUDGET_MB} MB)`);
   assert.ok(sizeMb <= BYTECODE_BUDGET_MB, `The ${platform} bytecode exceeds its budget`);
 }
