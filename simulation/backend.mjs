@@ -47,6 +47,8 @@ export async function startBackend() {
     MAIL_FROM: 'hello@gridcall.test',
   });
   const context = await createContext(config, createLogger('silent'));
+  // Jobs can still be queued. Its timers would report the virtual time as clock skew.
+  await context.jobQueue.stop({ graceful: false });
   const pool = interceptCommits(context.pool, () => backend.beforeCommit?.());
   const httpServer = createApp({ ...context, pool }).listen(0, '127.0.0.1');
   httpServer.keepAliveTimeout = 0;
