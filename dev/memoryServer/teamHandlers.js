@@ -23,6 +23,11 @@ function requireOwnInvite(store, { user, params }) {
 
 export const teamHandlers = {
   'POST /teams'(store, { user, body }) {
+    const existingTeam = store.find('team', { id: body.id });
+    if (existingTeam) {
+      requireManager(store, existingTeam.id, user);
+      return store.update(existingTeam, body);
+    }
     const createdAt = new Date().toISOString();
     const team = store.insert('team', { id: randomUUID(), ...body, createdBy: user.id, createdAt });
     store.insert('membership', {

@@ -21,18 +21,24 @@ LANGUAGE sql AS $$
   WHERE id = get_current_user_id() AND deletion_requested_at IS NULL FOR SHARE
 $$;
 
-CREATE FUNCTION create_team(team_name text, team_colour text) RETURNS uuid
+-- Returns false when new_team_id belongs to a team that the caller does not manage. For one that they
+-- do, the call is a retry after a lost response, and stores the latest name and colour.
+CREATE FUNCTION create_team(new_team_id uuid, team_name text, team_colour text) RETURNS boolean
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   creator users;
-  new_team_id uuid;
 BEGIN
   SELECT * INTO STRICT creator FROM lock_current_user();
-  INSERT INTO teams (name, colour, created_by) VALUES (team_name, team_colour, creator.id)
-    RETURNING id INTO new_team_id;
+  INSERT INTO teams (id, name, colour, created_by)
+    VALUES (new_team_id, team_name, team_colour, creator.id) ON CONFLICT (id) DO NOTHING;
+  IF NOT FOUND THEN
+    UPDATE teams SET name = team_name, colour = team_colour
+    WHERE id = new_team_id AND id IN (SELECT list_managed_team_ids());
+    RETURN FOUND;
+  END IF;
   INSERT INTO memberships (team_id, user_id, invite_email, role, status)
     VALUES (new_team_id, creator.id, creator.email, 'manager', 'active');
-  RETURN new_team_id;
+  RETURN true;
 END
 $$;
 

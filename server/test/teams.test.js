@@ -29,6 +29,30 @@ describe('POST /teams', () => {
     expect(memberships).toMatchObject([{ userId: manager.id, role: 'manager', status: 'active' }]);
   });
 
+  it('creates one team, with the latest name, when the request is retried', async () => {
+    const user = await server.createUser();
+    const request = { id: randomUUID(), name: 'Nordlys', colour: '#0055FF' };
+    await user.post('/teams', request).expect(201);
+
+    await user.post('/teams', { ...request, name: 'Nordlys Racing' }).expect(201);
+
+    expect(await user.pullRows(`team:${request.id}`)).toMatchObject({
+      teams: [{ name: 'Nordlys Racing' }],
+      memberships: [{ userId: user.id }],
+    });
+  });
+
+  it('refuses the id of a team in which the user is crew', async () => {
+    const team = await server.createTeam();
+    const crew = await server.addMember(team);
+
+    const { body } = await crew
+      .post('/teams', { id: team.teamId, name: 'Mine', colour: '#0055FF' })
+      .expect(403);
+
+    expect(body.code).toBe('FORBIDDEN');
+  });
+
   it('refuses a colour that is not hexadecimal', async () => {
     const user = await server.createUser();
 

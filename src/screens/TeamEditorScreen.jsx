@@ -8,6 +8,7 @@ import { EditorSheet } from '../components/form/EditorSheet';
 import { TextField } from '../components/form/TextField';
 import { useEditorForm } from '../components/form/useEditorForm';
 import { ManagedTeamSheet } from '../components/team/ManagedTeamSheet';
+import { createId } from '../domain/createId.js';
 import { teamFormSchema } from '../domain/forms/teamForms.js';
 import { pickChangedFields } from '../domain/rowChanges.js';
 import { useSaveChanges } from '../hooks/useSaveChanges';
@@ -33,14 +34,16 @@ function TeamForm({ team }) {
   const navigation = useNavigation();
   const saveChanges = useSaveChanges();
   const { createTeam } = useTeamActions();
+  // One id for every attempt, so that saving again after a lost response creates no second team.
+  const [newTeamId] = useState(createId);
   const [initialValues] = useState(team ? { name: team.name, colour: team.colour } : NEW_TEAM);
   const form = useEditorForm({ schema: teamFormSchema, defaultValues: initialValues });
   const { name, colour } = useWatch({ control: form.control });
   const previewName = name.trim() || t('teams.editor.previewName');
 
   const handleCreate = async values => {
-    const { id } = await createTeam(values);
-    openWorkspace(navigation, { teamId: id, tab: 'crew' });
+    await createTeam({ ...values, id: newTeamId });
+    openWorkspace(navigation, { teamId: newTeamId, tab: 'crew' });
   };
 
   const handleUpdate = async values => {

@@ -19,7 +19,8 @@ export function createTeamActions(getAccount) {
     sendAndSync(route, { params: { path: { membershipId } } });
 
   return {
-    createTeam: ({ name, colour }) => sendAndSync('POST /teams', { body: { name, colour } }),
+    createTeam: ({ id, name, colour }) =>
+      sendAndSync('POST /teams', { body: { id, name, colour } }),
     deleteTeam: sendForTeam('DELETE /teams/{teamId}'),
     leaveTeam: sendForTeam('POST /teams/{teamId}/leave'),
     acceptInvite: sendForInvite('POST /invites/{membershipId}/accept'),

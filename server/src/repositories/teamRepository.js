@@ -1,9 +1,14 @@
 import { teamSchemas } from '../schemas/team.js';
 import { buildSelectList } from './columns.js';
 
-export async function insertTeam(client, { name, colour }) {
-  const { rows } = await client.query('SELECT create_team($1, $2) AS id', [name, colour]);
-  return rows[0].id;
+/** Returns false when `id` is taken by a team that the user does not manage. */
+export async function insertTeam(client, { id, name, colour }) {
+  const { rows } = await client.query('SELECT create_team($1, $2, $3) AS "isStored"', [
+    id,
+    name,
+    colour,
+  ]);
+  return rows[0].isStored;
 }
 
 /** Returns undefined unless the user is an active member. */

@@ -1,4 +1,9 @@
-import { inviteParamsSchema, teamParamsSchema, teamSchemas } from '../schemas/team.js';
+import {
+  createTeamRequestSchema,
+  inviteParamsSchema,
+  teamParamsSchema,
+  teamSchemas,
+} from '../schemas/team.js';
 import { acceptInvite, declineInvite, resendInvite } from '../services/inviteService.js';
 import { createTeam, deleteTeam, leaveTeam } from '../services/teamService.js';
 
@@ -9,8 +14,9 @@ export const teamRoutes = [
     operationId: 'createTeam',
     summary: 'Create a team with the user as its manager',
     rateLimit: 'team',
-    body: teamSchemas.fields,
+    body: createTeamRequestSchema,
     response: { status: 201, schema: teamSchemas.row },
+    errorCodes: ['FORBIDDEN'],
     handle: ({ userId, body }, context) => createTeam(context, userId, body),
   },
   {

@@ -12,6 +12,15 @@ export const teamSchemas = createEntitySchemas('Team', {
   serverSet: { createdBy: idSchema.nullable(), createdAt: instantSchema },
 });
 
+export const createTeamRequestSchema = z
+  .object({
+    ...teamSchemas.fields.shape,
+    id: idSchema
+      .optional()
+      .describe('Chosen by the client, so that a retry creates no second team'),
+  })
+  .meta({ id: 'CreateTeamRequest' });
+
 export const membershipSchemas = createEntitySchemas('Membership', {
   required: { teamId: idSchema, inviteEmail: emailSchema },
   optional: {

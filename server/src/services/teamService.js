@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { withUserTransaction } from '../database/transactions.js';
 import { ApiError } from '../errors.js';
 import {
@@ -18,10 +19,13 @@ function withLockedTeam({ pool }, { userId, teamId }, operation) {
   });
 }
 
-export function createTeam({ pool }, userId, fields) {
-  return withUserTransaction(pool, userId, async client =>
-    findTeam(client, await insertTeam(client, fields)),
-  );
+export function createTeam({ pool }, userId, { id = randomUUID(), name, colour }) {
+  return withUserTransaction(pool, userId, async client => {
+    const isStored = await insertTeam(client, { id, name, colour });
+    if (!isStored)
+      throw new ApiError('FORBIDDEN', 'id belongs to a team that the user does not manage');
+    return findTeam(client, id);
+  });
 }
 
 export function deleteTeam(context, userId, teamId) {
