@@ -21,7 +21,7 @@ function interceptCommits(pool, beforeCommit) {
       return {
         release: error => client.release(error),
         async query(statement, values) {
-          if (statement === 'COMMIT') {
+          if (typeof statement === 'string' && statement.startsWith('COMMIT')) {
             await beforeCommit();
           }
           return client.query(statement, values);

@@ -2,6 +2,12 @@ import pg from 'pg';
 
 const commitCallbacksByClient = new WeakMap();
 
+// One round trip. A multi-statement query takes no parameters, hence the escaped literal.
+const buildUserBeginSql = (userId, mode = '') => `
+  BEGIN ${mode};
+  SET LOCAL ROLE gridcall_user;
+  SELECT set_config('app.user_id', ${pg.escapeLiteral(userId)}, true)`;
+
 async function runTransaction(pool, beginSql, operation) {
   const client = await pool.connect();
   const commitCallbacks = new Set();
@@ -34,12 +40,20 @@ export function withOwnerTransaction(pool, operation) {
  * With `isReadOnlySnapshot`, the transaction is repeatable-read and read-only.
  */
 export function withUserTransaction(pool, userId, operation, { isReadOnlySnapshot = false } = {}) {
-  // One round trip. A multi-statement query takes no parameters, hence the escaped literal.
-  const beginSql = `
-    BEGIN ${isReadOnlySnapshot ? 'ISOLATION LEVEL REPEATABLE READ READ ONLY' : ''};
-    SET LOCAL ROLE gridcall_user;
-    SELECT set_config('app.user_id', ${pg.escapeLiteral(userId)}, true)`;
-  return runTransaction(pool, beginSql, operation);
+  const mode = isReadOnlySnapshot ? 'ISOLATION LEVEL REPEATABLE READ READ ONLY' : '';
+  return runTransaction(pool, buildUserBeginSql(userId, mode), operation);
+}
+
+/**
+ * Inside `withUserTransaction`, ends the open transaction and begins the next in one round trip.
+ *
+ * @param {'COMMIT' | 'ROLLBACK'} command
+ */
+export async function chainUserTransaction(client, userId, command) {
+  const commitCallbacks = commitCallbacksByClient.get(client);
+  await client.query(`${command}; ${buildUserBeginSql(userId)}`);
+  if (command === 'COMMIT') commitCallbacks.forEach(callback => callback());
+  commitCallbacks.clear();
 }
 
 /**

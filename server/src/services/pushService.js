@@ -1,4 +1,4 @@
-import { withUserTransaction } from '../database/transactions.js';
+import { chainUserTransaction, withUserTransaction } from '../database/transactions.js';
 import { ApiError } from '../errors.js';
 import {
   claimChange,
@@ -47,76 +47,79 @@ async function executeWrite(client, write) {
   return (await writeRow(client, write)) ? APPLIED : getUnmatchedOutcome(client, write);
 }
 
-/** The savepoint keeps the transaction usable after a refusal, so that it can be recorded. */
-async function applyWrite(client, write) {
-  await client.query('SAVEPOINT change');
+/**
+ * A refusal aborts the transaction and its claim, so the change is claimed again in a new one. A
+ * replay can claim it in between, and then its outcome is the first. A savepoint would avoid that,
+ * at the cost of a round trip for every change.
+ */
+async function applyWrite(client, { userId, changeId, write }) {
   try {
     return await executeWrite(client, write);
   } catch (error) {
     const outcome = getErrorOutcome(error);
     if (!outcome) throw error;
-    await client.query('ROLLBACK TO SAVEPOINT change');
-    return outcome;
+    await chainUserTransaction(client, userId, 'ROLLBACK');
+    return (await claimChange(client, changeId)) ?? outcome;
   }
 }
 
 /** Counts the invite against the user's limit, and queues its mail if it is applied. */
-async function applyInvite(context, client, { userId, write }) {
+async function applyInvite(context, client, change) {
   try {
-    await context.rateLimiter.consume('invite', userId);
+    await context.rateLimiter.consume('invite', change.userId);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     return createRejection(error.code, error.message);
   }
-  const outcome = await applyWrite(client, write);
-  if (outcome === APPLIED) await enqueueInviteMail(context, client, write.entityId);
+  const outcome = await applyWrite(client, change);
+  if (outcome === APPLIED) await enqueueInviteMail(context, client, change.write.entityId);
   return outcome;
 }
 
-async function pushChange(context, push, input) {
-  const { userId } = push;
+async function pushChange(context, client, { push, input }) {
+  const { changeId } = input;
   const { write, rejection } = parseChange(input, push);
   // Without a valid changeId there is no key under which to record the outcome.
-  if (!idSchema.safeParse(input.changeId).success) return rejection;
+  if (!idSchema.safeParse(changeId).success) return rejection;
 
-  function applyChange(client) {
+  function applyChange() {
     if (rejection) return rejection;
-    if (isInvite(write)) return applyInvite(context, client, { userId, write });
-    return applyWrite(client, write);
+    const change = { userId: push.userId, changeId, write };
+    return isInvite(write) ? applyInvite(context, client, change) : applyWrite(client, change);
   }
 
-  return withUserTransaction(context.pool, userId, async client => {
-    const firstOutcome = await claimChange(client, input.changeId, write);
-    if (firstOutcome) return firstOutcome;
-    const outcome = await applyChange(client);
-    if (outcome !== APPLIED) await updateChangeOutcome(client, input.changeId, outcome);
-    return outcome;
-  });
+  const firstOutcome = await claimChange(client, changeId, write);
+  if (firstOutcome) return firstOutcome;
+  const outcome = await applyChange();
+  if (outcome !== APPLIED) await updateChangeOutcome(client, changeId, outcome);
+  return outcome;
 }
 
 /**
- * Waits for the disk once for the whole request, before any result is sent. A database crash before
- * that can lose committed changes; the request then fails, and the client sends them again.
+ * Makes the request's last commit wait for the disk, before any result is sent. A database crash
+ * before that can lose committed changes; the request then fails, and the client sends them again.
  */
-async function requireDurableChanges({ pool }, userId, changes) {
+async function requireDurableChanges(client, changes) {
   const changeIds = new Set(
     changes.flatMap(input => idSchema.safeParse(input.changeId).data ?? []),
   );
-  const recordCount = await withUserTransaction(pool, userId, client =>
-    flushChanges(client, [...changeIds]),
-  );
+  const recordCount = await flushChanges(client, [...changeIds]);
   if (recordCount !== changeIds.size) {
     throw new Error(`${recordCount} of ${changeIds.size} pushed changes have a record`);
   }
 }
 
 /** Applies the changes in order, one transaction each: a batch would deadlock on parent rows. */
-export async function pushChanges(context, userId, { deviceId, sentAt, changes }) {
+export function pushChanges(context, userId, { deviceId, sentAt, changes }) {
   const push = { userId, deviceId, sentAt, receivedAtMs: Date.now() };
-  const results = [];
-  for (const input of changes) {
-    results.push({ changeId: input.changeId, ...(await pushChange(context, push, input)) });
-  }
-  await requireDurableChanges(context, userId, changes);
-  return { results };
+  return withUserTransaction(context.pool, userId, async client => {
+    const results = [];
+    for (const input of changes) {
+      const outcome = await pushChange(context, client, { push, input });
+      await chainUserTransaction(client, userId, 'COMMIT');
+      results.push({ changeId: input.changeId, ...outcome });
+    }
+    await requireDurableChanges(client, changes);
+    return { results };
+  });
 }
