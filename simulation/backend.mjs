@@ -11,6 +11,7 @@ import { migrateDatabase } from '../server/src/database/migrateDatabase.js';
 import { createLogger } from '../server/src/logger.js';
 import { hashPassword } from '../server/src/services/passwordService.js';
 import { issueTokenPair } from '../server/src/services/tokenService.js';
+import { createTaskQueue } from '../src/domain/createTaskQueue.js';
 
 /** Returns a pool that awaits `beforeCommit()` before each COMMIT, and fails it if that throws. */
 function interceptCommits(pool, beforeCommit) {
@@ -18,12 +19,13 @@ function interceptCommits(pool, beforeCommit) {
     query: (...parameters) => pool.query(...parameters),
     async connect() {
       const client = await pool.connect();
+      // A pipelined query must not overtake a COMMIT that is held.
+      const enqueueTask = createTaskQueue();
       return {
         release: error => client.release(error),
         async query(statement, values) {
-          if (typeof statement === 'string' && statement.startsWith('COMMIT')) {
-            await beforeCommit();
-          }
+          const isCommit = typeof statement === 'string' && statement.startsWith('COMMIT');
+          await enqueueTask(() => isCommit && beforeCommit());
           return client.query(statement, values);
         },
       };

@@ -305,6 +305,28 @@ describe('replays', () => {
     expect(response.status).toBe(500);
   });
 
+  it("does not write another user's row in the change after a failed COMMIT", async () => {
+    const [user, otherUser] = [await server.createUser(), await server.createUser()];
+    const id = await otherUser.create('personalBlock', { reason: 'family' });
+    await server.pool.query(`
+      CREATE FUNCTION fail_commit() RETURNS trigger LANGUAGE plpgsql AS $$
+        BEGIN RAISE 'Injected failure'; END $$;
+      CREATE CONSTRAINT TRIGGER fail_commit AFTER INSERT ON events INITIALLY DEFERRED
+        FOR EACH ROW EXECUTE FUNCTION fail_commit()`);
+    onTestFinished(() => server.pool.query('DROP FUNCTION fail_commit CASCADE'));
+    const changes = [buildCreate('event'), buildUpdate('personalBlock', id, { reason: 'edited' })];
+    const sentAt = new Date().toISOString();
+
+    const response = await user.post('/sync/push', {
+      deviceId: randomUUID(),
+      sentAt,
+      changes: changes.map(change => ({ ...change, updatedAt: sentAt })),
+    });
+
+    expect(response.status).toBe(500);
+    expect(await listBlocks(otherUser)).toMatchObject([{ reason: 'family' }]);
+  });
+
   it('returns the first outcome for a changeId that is repeated in one push', async () => {
     const user = await server.createUser();
     const change = buildCreate('personalBlock');

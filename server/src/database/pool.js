@@ -16,6 +16,8 @@ export function createPool({ databaseUrl, size, logger }) {
     max: size,
     application_name: 'gridcall',
     keepAlive: true,
+    // Queries that are issued without awaiting the previous one share a round trip.
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: RESPONSE_TIMEOUT_MS,

@@ -6,18 +6,17 @@ const commitCallbacksByClient = new WeakMap();
 const buildUserBeginSql = (userId, mode = '') => `
   BEGIN ${mode};
   SET LOCAL ROLE gridcall_user;
-  SELECT set_config('app.user_id', ${pg.escapeLiteral(userId)}, true)`;
+  SET LOCAL app.user_id = ${pg.escapeLiteral(userId)}`;
 
 async function runTransaction(pool, beginSql, operation) {
   const client = await pool.connect();
-  const commitCallbacks = new Set();
-  commitCallbacksByClient.set(client, commitCallbacks);
+  commitCallbacksByClient.set(client, new Set());
   let rollbackError;
   try {
     await client.query(beginSql);
     const result = await operation(client);
     await client.query('COMMIT');
-    commitCallbacks.forEach(callback => callback());
+    commitCallbacksByClient.get(client).forEach(callback => callback());
     return result;
   } catch (error) {
     await client.query('ROLLBACK').catch(caughtError => {
@@ -51,9 +50,18 @@ export function withUserTransaction(pool, userId, operation, { isReadOnlySnapsho
  */
 export async function chainUserTransaction(client, userId, command) {
   const commitCallbacks = commitCallbacksByClient.get(client);
+  commitCallbacksByClient.set(client, new Set());
   await client.query(`${command}; ${buildUserBeginSql(userId)}`);
   if (command === 'COMMIT') commitCallbacks.forEach(callback => callback());
-  commitCallbacks.clear();
+}
+
+/**
+ * `Promise.all` for tasks that share a client. It rejects only after every task has ended, so none
+ * of them can send a query after the transaction's rollback.
+ */
+export async function waitForTasks(tasks) {
+  await Promise.allSettled(tasks);
+  return Promise.all(tasks);
 }
 
 /**

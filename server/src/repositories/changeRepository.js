@@ -1,6 +1,9 @@
 import { queryPrepared } from '../database/queryPrepared.js';
 import { ENTITIES } from '../entities.js';
 
+/** SQL that is true only in a transaction in which `claimChange` has claimed a new change. */
+export const CLAIMED_CONDITION = "current_setting('app.is_change_claimed', true) = 'true'";
+
 const buildSingleTeamQuery = teamId => ['SELECT $2::uuid', teamId];
 
 /** Returns a query for the ids of the teams that `write` changes, with its parameter $2. */
@@ -23,14 +26,15 @@ function buildTeamQuery(write) {
  * it records the outcome "applied", locks the teams that `write` changes, and returns null.
  * The transaction's commit then does not wait for the disk; `flushChanges` does.
  *
- * @param {import('./entityRepository.js').Write} [write] Absent for a change that failed validation.
+ * @param {import('./entityRepository.js').Write} [write] Absent for a refused change.
  */
 export async function claimChange(client, changeId, write) {
   const [teamQuery, teamParameter] = buildTeamQuery(write);
   const { rows } = await queryPrepared(
     client,
-    `SELECT claim_change($1, ARRAY(${teamQuery})) AS outcome,
-       set_config('synchronous_commit', 'off', true)`,
+    `SELECT outcome, set_config('app.is_change_claimed', (outcome IS NULL)::text, true),
+       set_config('synchronous_commit', 'off', true)
+     FROM claim_change($1, ARRAY(${teamQuery})) AS outcome`,
     [changeId, teamParameter],
   );
   return rows[0].outcome;

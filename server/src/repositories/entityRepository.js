@@ -1,5 +1,6 @@
 import { queryPrepared } from '../database/queryPrepared.js';
 import { ENTITIES } from '../entities.js';
+import { CLAIMED_CONDITION } from './changeRepository.js';
 import { getColumnName } from './columns.js';
 
 /**
@@ -20,6 +21,9 @@ const listWriteParameters = ({ entityId, updatedAt, deviceId }) => [entityId, up
 
 const getLiveCondition = entity => ENTITIES[entity].liveCondition ?? 'true';
 
+const getWriteCondition = entity =>
+  `${CLAIMED_CONDITION} AND ${WINNING_WRITE_CONDITION} AND ${getLiveCondition(entity)}`;
+
 /** Returns the values of `fieldNames` in `fields` as a JSON object with column names as keys. */
 function serializeColumns(fields, fieldNames = Object.keys(fields)) {
   const entries = fieldNames.map(name => [getColumnName(name), fields[name]]);
@@ -30,56 +34,65 @@ const serializeImmutableColumns = ({ entity, fields }) =>
   serializeColumns(fields, ENTITIES[entity].immutableFields ?? []);
 
 /** Never an upsert: a conflict with a row that the user cannot see must raise an error. */
-export async function insertRow(client, write) {
+function insertRow(client, write) {
   const columnNames = ['id', 'updated_at', 'updated_device_id'].concat(
     Object.keys(write.fields).map(getColumnName),
   );
-  await queryPrepared(
+  return queryPrepared(
     client,
     `INSERT INTO ${ENTITIES[write.entity].table} (${columnNames.join(', ')})
-     VALUES (${columnNames.map((name, index) => `$${index + 1}`).join(', ')})`,
+     SELECT ${columnNames.map((name, index) => `$${index + 1}`).join(', ')}
+     WHERE ${CLAIMED_CONDITION}`,
     [...listWriteParameters(write), ...Object.values(write.fields)],
   );
 }
 
 /**
- * Returns whether a row was updated. jsonb_populate_record keeps the stored value of each absent
- * field, so one prepared statement serves every subset of fields.
+ * jsonb_populate_record keeps the stored value of each absent field, so one prepared statement
+ * serves every subset of fields.
  */
-export async function updateRow(client, write) {
+function updateRow(client, write) {
   const { table, schemas, immutableFields = [] } = ENTITIES[write.entity];
   const columnList = Object.keys(schemas.fields.shape)
     .filter(name => !immutableFields.includes(name))
     .map(getColumnName)
     .concat('updated_device_id')
     .join(', ');
-  const { rowCount } = await queryPrepared(
+  return queryPrepared(
     client,
     `UPDATE ${table} AS stored
      SET (${columnList}) = (SELECT ${columnList} FROM jsonb_populate_record(stored, $4)),
        updated_at = greatest(updated_at, $2)
-     WHERE ${WINNING_WRITE_CONDITION} AND ${getLiveCondition(write.entity)}
-       AND to_jsonb(stored) @> $5`,
+     WHERE ${getWriteCondition(write.entity)} AND to_jsonb(stored) @> $5`,
     [
       ...listWriteParameters(write),
       serializeColumns({ ...write.fields, updatedDeviceId: write.deviceId }),
       serializeImmutableColumns(write),
     ],
   );
-  return rowCount === 1;
 }
 
-/** Returns whether a row was deleted. */
-export async function deleteRow(client, write) {
+function deleteRow(client, write) {
   const statement =
     write.entity === 'personalBlock'
       ? `UPDATE personal_blocks SET deleted_at = now(), reason = NULL, ${UPDATE_TIME_ASSIGNMENT}`
       : `DELETE FROM ${ENTITIES[write.entity].table}`;
-  const { rowCount } = await queryPrepared(
+  return queryPrepared(
     client,
-    `${statement} WHERE ${WINNING_WRITE_CONDITION} AND ${getLiveCondition(write.entity)}`,
+    `${statement} WHERE ${getWriteCondition(write.entity)}`,
     listWriteParameters(write),
   );
+}
+
+const WRITERS_BY_OPERATION = { create: insertRow, update: updateRow, delete: deleteRow };
+
+/**
+ * Returns whether a row was written. The statement is sent before the result of `claimChange` is
+ * known, so it requires CLAIMED_CONDITION: it writes nothing for a replay, nor after a failed COMMIT
+ * has left the connection outside a transaction, and therefore outside the row policies.
+ */
+export async function writeRow(client, write) {
+  const { rowCount } = await WRITERS_BY_OPERATION[write.operation](client, write);
   return rowCount === 1;
 }
 

@@ -1,17 +1,15 @@
-import { chainUserTransaction, withUserTransaction } from '../database/transactions.js';
+import {
+  chainUserTransaction,
+  waitForTasks,
+  withUserTransaction,
+} from '../database/transactions.js';
 import { ApiError } from '../errors.js';
 import {
   claimChange,
   flushChanges,
   updateChangeOutcome,
 } from '../repositories/changeRepository.js';
-import {
-  compareEditableRow,
-  deleteRow,
-  hasRow,
-  insertRow,
-  updateRow,
-} from '../repositories/entityRepository.js';
+import { compareEditableRow, hasRow, writeRow } from '../repositories/entityRepository.js';
 import { idSchema } from '../schemas/primitives.js';
 import {
   APPLIED,
@@ -38,42 +36,56 @@ async function getUnmatchedOutcome(client, write) {
   return write.operation === 'update' && row.hasSameFields ? APPLIED : SUPERSEDED;
 }
 
-async function executeWrite(client, write) {
-  if (write.operation === 'create') {
-    await insertRow(client, write);
-    return APPLIED;
-  }
-  const writeRow = write.operation === 'update' ? updateRow : deleteRow;
-  return (await writeRow(client, write)) ? APPLIED : getUnmatchedOutcome(client, write);
+/** Records `outcome` for a change that writes nothing. A replay returns its first outcome. */
+async function recordOutcome(client, changeId, outcome) {
+  const firstOutcome = await claimChange(client, changeId);
+  if (firstOutcome) return firstOutcome;
+  await updateChangeOutcome(client, changeId, outcome);
+  return outcome;
 }
 
 /**
- * A refusal aborts the transaction and its claim, so the change is claimed again in a new one. A
- * replay can claim it in between, and then its outcome is the first. A savepoint would avoid that,
- * at the cost of a round trip for every change.
+ * A refusal rolls back the transaction and its claim, so the change is claimed again in a new one.
+ * A replay can claim it in between, and then its outcome is the first. A savepoint would avoid that,
+ * at the cost of a subtransaction for every change.
  */
-async function applyWrite(client, { userId, changeId, write }) {
-  try {
-    return await executeWrite(client, write);
-  } catch (error) {
-    const outcome = getErrorOutcome(error);
-    if (!outcome) throw error;
-    await chainUserTransaction(client, userId, 'ROLLBACK');
-    return (await claimChange(client, changeId)) ?? outcome;
-  }
+async function refuseChange(client, { userId, changeId }, outcome) {
+  await chainUserTransaction(client, userId, 'ROLLBACK');
+  return recordOutcome(client, changeId, outcome);
 }
 
-/** Counts the invite against the user's limit, and queues its mail if it is applied. */
-async function applyInvite(context, client, change) {
+/** Counts a stored invite against the user's limit, and queues its mail. */
+async function completeInvite(context, client, change) {
   try {
     await context.rateLimiter.consume('invite', change.userId);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
-    return createRejection(error.code, error.message);
+    return refuseChange(client, change, createRejection(error.code, error.message));
   }
-  const outcome = await applyWrite(client, change);
-  if (outcome === APPLIED) await enqueueInviteMail(context, client, change.write.entityId);
-  return outcome;
+  await enqueueInviteMail(context, client, change.write.entityId);
+  return APPLIED;
+}
+
+/** Sends the claim and the write in one round trip, which is all that most changes need. */
+async function executeWrite(client, { changeId, write }) {
+  const [firstOutcome, isWritten] = await waitForTasks([
+    claimChange(client, changeId, write),
+    writeRow(client, write),
+  ]);
+  if (firstOutcome) return { outcome: firstOutcome };
+  if (isWritten) return { outcome: APPLIED, isWritten };
+  const outcome = await getUnmatchedOutcome(client, write);
+  await updateChangeOutcome(client, changeId, outcome);
+  return { outcome };
+}
+
+async function applyWrite(context, client, change) {
+  const { outcome, isWritten } = await executeWrite(client, change).catch(async error => {
+    const errorOutcome = getErrorOutcome(error);
+    if (!errorOutcome) throw error;
+    return { outcome: await refuseChange(client, change, errorOutcome) };
+  });
+  return isWritten && isInvite(change.write) ? completeInvite(context, client, change) : outcome;
 }
 
 async function pushChange(context, client, { push, input }) {
@@ -81,18 +93,8 @@ async function pushChange(context, client, { push, input }) {
   const { write, rejection } = parseChange(input, push);
   // Without a valid changeId there is no key under which to record the outcome.
   if (!idSchema.safeParse(changeId).success) return rejection;
-
-  function applyChange() {
-    if (rejection) return rejection;
-    const change = { userId: push.userId, changeId, write };
-    return isInvite(write) ? applyInvite(context, client, change) : applyWrite(client, change);
-  }
-
-  const firstOutcome = await claimChange(client, changeId, write);
-  if (firstOutcome) return firstOutcome;
-  const outcome = await applyChange();
-  if (outcome !== APPLIED) await updateChangeOutcome(client, changeId, outcome);
-  return outcome;
+  if (rejection) return recordOutcome(client, changeId, rejection);
+  return applyWrite(context, client, { userId: push.userId, changeId, write });
 }
 
 /**
@@ -114,11 +116,17 @@ export function pushChanges(context, userId, { deviceId, sentAt, changes }) {
   const push = { userId, deviceId, sentAt, receivedAtMs: Date.now() };
   return withUserTransaction(context.pool, userId, async client => {
     const results = [];
+    // Each COMMIT shares a round trip with the next change.
+    let previousCommit;
     for (const input of changes) {
-      const outcome = await pushChange(context, client, { push, input });
-      await chainUserTransaction(client, userId, 'COMMIT');
+      const [, outcome] = await waitForTasks([
+        previousCommit,
+        pushChange(context, client, { push, input }),
+      ]);
       results.push({ changeId: input.changeId, ...outcome });
+      previousCommit = chainUserTransaction(client, userId, 'COMMIT');
     }
+    await previousCommit;
     await requireDurableChanges(client, changes);
     return { results };
   });
