@@ -3,29 +3,35 @@ import { getEventScopeKey } from '../domain/scopes.js';
 import { compareText } from '../domain/text.js';
 import { listChangeMarks } from './changeMarkRepository.js';
 import { parseRow, selectRow, selectRows, selectScopeRows } from './selectRows.js';
-import { IN_LIST } from './sqlFragments.js';
-import { getOwnMemberships, getTeamDetail, listTeamRows } from './teamQueries.js';
+import {
+  getOwnMemberships,
+  getTeamDetail,
+  IS_OWN_MEMBERSHIP,
+  listTeamRows,
+} from './teamQueries.js';
 
 const PERSONAL_EVENT_CONTEXT = { team: null, membership: null, memberships: [], vehicles: [] };
 
 const canEditEvent = (event, membership) => !event.teamId || membership?.role === 'manager';
 
-/** Reads the event rows and three indexes; the events' other rows are never visited. */
+const EVENTS_SQL = `
+  SELECT data, is_queued,
+    scope_key IN (SELECT scope_key FROM records WHERE entity = 'eventAssignment'
+      AND membership_id IN (SELECT entity_id FROM records WHERE ${IS_OWN_MEMBERSHIP})) AS is_assigned,
+    (SELECT count(*) FROM records
+      WHERE scope_key = event.scope_key AND entity = 'eventAssignment') AS crew_count,
+    (SELECT count(*) FROM change_marks WHERE scope_key = event.scope_key) AS change_count
+  FROM records AS event WHERE entity = 'event'
+  ORDER BY data ->> 'startDate', data ->> 'endDate', data ->> 'name', entity_id`;
+
+/** Reads the events and their counts from indexes; the events' other rows are never visited. */
 export async function listEvents(execute, { userId }) {
-  const ownMemberships = await getOwnMemberships(execute, { userId });
-  const teamRows = await listTeamRows(execute);
+  const [ownMemberships, teamRows, results] = await Promise.all([
+    getOwnMemberships(execute, { userId }),
+    listTeamRows(execute),
+    execute(EVENTS_SQL, [userId]),
+  ]);
   const teams = new Map(teamRows.map(({ id, name, colour }) => [id, { id, name, colour }]));
-  const results = await execute(
-    `SELECT data, is_queued,
-       scope_key IN (SELECT scope_key FROM records
-         WHERE entity = 'eventAssignment' AND membership_id ${IN_LIST}) AS is_assigned,
-       (SELECT count(*) FROM records
-         WHERE scope_key = event.scope_key AND entity = 'eventAssignment') AS crew_count,
-       (SELECT count(*) FROM change_marks WHERE scope_key = event.scope_key) AS change_count
-     FROM records AS event WHERE entity = 'event'
-     ORDER BY data ->> 'startDate', data ->> 'endDate', data ->> 'name', entity_id`,
-    [JSON.stringify([...ownMemberships.values()].map(({ id }) => id))],
-  );
   return results
     .map(result => {
       const event = parseRow(result);
@@ -61,17 +67,16 @@ export async function listEventTimetables(execute, { events }) {
 
 export async function getEventDetail(execute, { userId, eventId }) {
   const event = await selectRow(execute, 'event', eventId);
-  const teamDetail = event?.teamId
-    ? await getTeamDetail(execute, { userId, teamId: event.teamId })
-    : PERSONAL_EVENT_CONTEXT;
-  if (!event || !teamDetail) {
+  if (!event) {
     return null;
   }
   const scopeKey = getEventScopeKey(eventId);
   const listRows = (entity, order) => selectScopeRows(execute, { scopeKey, entity, order });
-  const membershipIds = new Set(teamDetail.memberships.map(({ id }) => id));
   // Sent together, because each awaited statement costs a round trip to the database's thread.
-  const [assignments, timetable, hotels, travelLegs] = await Promise.all([
+  const [teamDetail, assignments, timetable, hotels, travelLegs] = await Promise.all([
+    event.teamId
+      ? getTeamDetail(execute, { userId, teamId: event.teamId })
+      : PERSONAL_EVENT_CONTEXT,
     listRows('eventAssignment', 'membership_id'),
     getTimetable(execute, eventId),
     listRows('hotel', "data ->> 'checkIn', data ->> 'name', data ->> 'note'"),
@@ -81,6 +86,10 @@ export async function getEventDetail(execute, { userId, eventId }) {
       [eventId],
     ),
   ]);
+  if (!teamDetail) {
+    return null;
+  }
+  const membershipIds = new Set(teamDetail.memberships.map(({ id }) => id));
   return {
     ...teamDetail,
     ...timetable,

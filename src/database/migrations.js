@@ -54,4 +54,16 @@ export const MIGRATIONS = [
     )`,
     'CREATE TABLE sync_state (name TEXT PRIMARY KEY, value TEXT)',
   ],
+  [
+    // A pull stores each event among its own rows, so without these indexes the Season list reads
+    // three pages for every event. The leading `entity` makes the planner prefer them to the unique key.
+    `CREATE INDEX events_by_date ON records
+      (entity, data ->> 'startDate', data ->> 'endDate', data ->> 'name', entity_id,
+        scope_key, is_queued, data)
+      WHERE entity = 'event'`,
+    `CREATE INDEX assignments_by_event ON records (entity, scope_key)
+      WHERE entity = 'eventAssignment'`,
+    `CREATE INDEX memberships_by_user ON records (entity, data ->> 'userId')
+      WHERE entity = 'membership'`,
+  ],
 ];

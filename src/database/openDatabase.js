@@ -1,4 +1,4 @@
-import { createTaskQueue } from '../domain/createTaskQueue.js';
+import { createReadWriteQueue } from './createReadWriteQueue.js';
 import { MIGRATIONS } from './migrations.js';
 
 /** @typedef {(sql: string, params?: unknown[]) => Promise<object[]>} Execute */
@@ -38,35 +38,38 @@ async function applyMigrations(execute, migrations) {
 /**
  * Opens and migrates the database `name`. Reads and writes share one connection and one queue,
  * so a read never sees a partial transaction. A task must not call `read` or `write` itself.
+ * The connection runs statements in call order, so those that are not awaited share a round trip.
  */
 export async function openDatabase(sqlite, name, migrations = MIGRATIONS) {
   const connection = await sqlite.open(name);
   const execute = async (sql, params = []) => connection.execute(sql, params);
   try {
-    // Overwrites deleted content, so a removed team's rows do not remain in free pages.
-    await execute('PRAGMA secure_delete = ON');
-    // Android 12 and earlier give SQLite no temporary directory, so a large sort or statement
-    // journal would fail with a disk I/O error.
-    await execute('PRAGMA temp_store = MEMORY');
-    await applyMigrations(execute, migrations);
+    await Promise.all([
+      // Overwrites deleted content, so a removed team's rows do not remain in free pages.
+      execute('PRAGMA secure_delete = ON'),
+      // Android 12 and earlier give SQLite no temporary directory, so a large sort or statement
+      // journal would fail with a disk I/O error.
+      execute('PRAGMA temp_store = MEMORY'),
+      applyMigrations(execute, migrations),
+    ]);
   } catch (error) {
     await connection.close();
     throw error;
   }
 
-  const enqueueTask = createTaskQueue();
+  const { enqueueRead, enqueueWrite } = createReadWriteQueue();
   let closing = null;
-  const enqueueIfOpen = task =>
+  const enqueueIfOpen = (enqueueTask, task) =>
     closing ? Promise.reject(new Error('The database is closed')) : enqueueTask(task);
 
   return {
     /** @param {(execute: Execute) => Promise<any>} task */
-    read: task => enqueueIfOpen(() => task(execute)),
+    read: task => enqueueIfOpen(enqueueRead, () => task(execute)),
     /** @param {(execute: Execute) => Promise<any>} task Runs in one transaction. */
-    write: task => enqueueIfOpen(() => runTransaction(execute, task)),
+    write: task => enqueueIfOpen(enqueueWrite, () => runTransaction(execute, task)),
     /** Closes the connection after the queued tasks. */
     close() {
-      closing ??= enqueueTask(() => connection.close());
+      closing ??= enqueueWrite(() => connection.close());
       return closing;
     },
   };

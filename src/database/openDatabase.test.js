@@ -1,6 +1,9 @@
 import { createNodeSqlite } from '../../dev/fakes/nodeSqlite';
+import { listEvents } from './eventQueries';
 import { MIGRATIONS } from './migrations';
 import { openDatabase } from './openDatabase';
+import { appendChanges, listWaitingChanges } from './outboxRepository';
+import { insertRecords } from './recordRepository';
 
 const NOTES_TABLE = ['CREATE TABLE notes (text TEXT)'];
 
@@ -21,6 +24,26 @@ test('migrates an empty database to the current schema version', async () => {
   expect(await select(database, 'PRAGMA user_version')).toEqual([
     { user_version: MIGRATIONS.length },
   ]);
+});
+
+test('keeps the rows and the outbox of schema version 1', async () => {
+  const sqlite = createNodeSqlite();
+  const previous = await openDatabase(sqlite, 'test', MIGRATIONS.slice(0, 1));
+  const row = { id: 'e1', teamId: null, name: 'Spa', startDate: '2027-05-07' };
+  const record = { entity: 'event', entityId: 'e1', scopeKey: 'event:e1' };
+  const change = { ...record, changeId: 'c1', operation: 'create', fields: row, summary: {} };
+  await previous.write(async execute => {
+    await insertRecords(execute, [{ ...record, row, isQueued: true }]);
+    await appendChanges(execute, [{ ...change, updatedAt: '2027-05-01T08:00:00.000Z' }]);
+  });
+  await previous.close();
+
+  const database = await openDatabase(sqlite, 'test');
+
+  expect(await database.read(execute => listEvents(execute, { userId: 'u1' }))).toMatchObject([
+    { ...row, isQueued: true },
+  ]);
+  expect(await database.read(listWaitingChanges)).toMatchObject([change]);
 });
 
 test('keeps temporary data in memory', async () => {

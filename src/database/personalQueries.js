@@ -1,8 +1,7 @@
 import { USER_SCOPE_KEY } from '../domain/scopes.js';
 import { getServerRecordsInScopes } from './recordRepository.js';
 import { selectRow, selectRows, selectScopeRows } from './selectRows.js';
-import { IN_LIST } from './sqlFragments.js';
-import { getOwnMemberships } from './teamQueries.js';
+import { IS_OWN_MEMBERSHIP } from './teamQueries.js';
 
 export function getProfile(execute, { userId }) {
   return selectRow(execute, 'user', userId);
@@ -31,16 +30,16 @@ export function listInvites(execute) {
   });
 }
 
-export async function listTravelLegs(execute, { userId }) {
-  const ownMemberships = await getOwnMemberships(execute, { userId });
+export function listTravelLegs(execute, { userId }) {
   return selectRows(
     execute,
     `rowid IN (
        SELECT rowid FROM records WHERE scope_key = ? AND entity = 'travelLeg'
        UNION ALL
-       SELECT rowid FROM records AS leg WHERE entity = 'travelLeg' AND membership_id ${IN_LIST}
+       SELECT rowid FROM records AS leg WHERE entity = 'travelLeg'
+         AND membership_id IN (SELECT entity_id FROM records WHERE ${IS_OWN_MEMBERSHIP})
          AND EXISTS (SELECT 1 FROM records WHERE scope_key = leg.scope_key AND entity = 'event')
      ) ORDER BY data ->> 'departAt', entity_id`,
-    [USER_SCOPE_KEY, JSON.stringify([...ownMemberships.values()].map(({ id }) => id))],
+    [USER_SCOPE_KEY, userId],
   );
 }

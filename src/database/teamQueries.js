@@ -1,13 +1,13 @@
 import { getTeamScopeKey } from '../domain/scopes.js';
 import { selectRow, selectRows, selectScopeRows } from './selectRows.js';
 
+/** Matches the active memberships of the user whose id is its one parameter. */
+export const IS_OWN_MEMBERSHIP =
+  "entity = 'membership' AND data ->> 'userId' = ? AND data ->> 'status' = 'active'";
+
 /** Returns the user's active membership in each team, by team id. */
 export async function getOwnMemberships(execute, { userId }) {
-  const memberships = await selectRows(
-    execute,
-    "entity = 'membership' AND data ->> 'userId' = ? AND data ->> 'status' = 'active'",
-    [userId],
-  );
+  const memberships = await selectRows(execute, IS_OWN_MEMBERSHIP, [userId]);
   return new Map(memberships.map(membership => [membership.teamId, membership]));
 }
 
@@ -16,13 +16,16 @@ export function listTeamRows(execute) {
 }
 
 export async function listTeams(execute, { userId }) {
-  const ownMemberships = await getOwnMemberships(execute, { userId });
-  const counts = await execute(
-    `SELECT data ->> 'teamId' AS teamId, count(*) AS memberCount FROM records
-     WHERE entity = 'membership' AND data ->> 'status' = 'active' GROUP BY 1`,
-  );
+  const [ownMemberships, teams, counts] = await Promise.all([
+    getOwnMemberships(execute, { userId }),
+    listTeamRows(execute),
+    execute(
+      `SELECT data ->> 'teamId' AS teamId, count(*) AS memberCount FROM records
+       WHERE entity = 'membership' AND data ->> 'status' = 'active' GROUP BY 1`,
+    ),
+  ]);
   const memberCounts = new Map(counts.map(({ teamId, memberCount }) => [teamId, memberCount]));
-  return (await listTeamRows(execute))
+  return teams
     .filter(team => ownMemberships.has(team.id))
     .map(team => ({
       ...team,
@@ -32,27 +35,19 @@ export async function listTeams(execute, { userId }) {
 }
 
 export async function getTeamDetail(execute, { userId, teamId }) {
-  const team = await selectRow(execute, 'team', teamId);
-  if (!team) {
-    return null;
-  }
   const scopeKey = getTeamScopeKey(teamId);
-  const allMemberships = await selectScopeRows(execute, {
-    scopeKey,
-    entity: 'membership',
-    order: "coalesce(data ->> 'displayName', data ->> 'inviteEmail') COLLATE NOCASE",
-  });
+  const listRows = (entity, order) => selectScopeRows(execute, { scopeKey, entity, order });
+  const [team, allMemberships, vehicles] = await Promise.all([
+    selectRow(execute, 'team', teamId),
+    listRows(
+      'membership',
+      "coalesce(data ->> 'displayName', data ->> 'inviteEmail') COLLATE NOCASE",
+    ),
+    listRows('vehicle', "data ->> 'label' COLLATE NOCASE"),
+  ]);
   const memberships = allMemberships.filter(({ status }) => status !== 'removed');
   const membership = memberships.find(row => row.userId === userId && row.status === 'active');
-  if (!membership) {
-    return null;
-  }
-  const vehicles = await selectScopeRows(execute, {
-    scopeKey,
-    entity: 'vehicle',
-    order: "data ->> 'label' COLLATE NOCASE",
-  });
-  return { team, membership, memberships, vehicles };
+  return team && membership ? { team, membership, memberships, vehicles } : null;
 }
 
 export function listTeamAssignments(execute, { teamId }) {

@@ -18,17 +18,20 @@ export function isAttendedEvent(event) {
 function createConflict(first, second) {
   const event = first.event ?? second.event;
   const block = first.block ?? second.block;
-  const counterpart = block ? { block } : { otherEvent: second.event };
+  const { startDate, endDate } = getOverlap(first, second);
   const id = `${event.id}:${(block ?? second.event).id}`;
-  return { id, ...getOverlap(first, second), event, ...counterpart };
+  return block
+    ? { id, startDate, endDate, event, block }
+    : { id, startDate, endDate, event, otherEvent: second.event };
 }
 
 /** @returns {Conflict[]} In order of their first date. */
 export function findConflicts({ events, blocks }) {
-  const getDates = ({ startDate, endDate }) => ({ startDate, endDate });
   const entries = [
-    ...events.filter(isAttendedEvent).map(event => ({ ...getDates(event), event })),
-    ...blocks.map(block => ({ ...getDates(block), block })),
+    ...events
+      .filter(isAttendedEvent)
+      .map(event => ({ startDate: event.startDate, endDate: event.endDate, event })),
+    ...blocks.map(block => ({ startDate: block.startDate, endDate: block.endDate, block })),
   ].sort(compareByStartDate);
 
   const conflicts = [];

@@ -1,5 +1,5 @@
-import { getDaysBetween } from './calendarDate.js';
-import { getLocalDate } from './time.js';
+import { addDays, getDaysBetween } from './calendarDate.js';
+import { getLocalDate, hasDateEnded } from './time.js';
 
 /**
  * The venue's date decides `live` and `finished`; before that the device's date counts the days.
@@ -11,11 +11,10 @@ export function getCountdown(event, { now, deviceTimeZone }) {
   if (event.status === 'cancelled') {
     return { state: 'cancelled', dayCount: null };
   }
-  const venueDate = getLocalDate(now, event.venueTz);
-  if (venueDate > event.endDate) {
+  if (hasDateEnded(event.endDate, now, event.venueTz)) {
     return { state: 'finished', dayCount: null };
   }
-  if (venueDate >= event.startDate) {
+  if (hasDateEnded(addDays(event.startDate, -1), now, event.venueTz)) {
     return { state: 'live', dayCount: null };
   }
   const dayCount = getDaysBetween(getLocalDate(now, deviceTimeZone), event.startDate);

@@ -1,4 +1,4 @@
-import { compareByStartDate, getMonth, listDates } from './calendarDate.js';
+import { addDays, compareByStartDate, getMonth } from './calendarDate.js';
 import { findConflicts, groupConflictsByEventId, isAttendedEvent } from './conflicts.js';
 import { getCountdown } from './countdown.js';
 import { hasDateEnded } from './time.js';
@@ -17,12 +17,15 @@ function matchesFilter(teamId, filter) {
 }
 
 function countTrackDaysByMonth(events) {
-  const trackDates = new Set(
-    events.filter(isAttendedEvent).flatMap(event => listDates(event.startDate, event.endDate)),
-  );
   const countByMonth = {};
-  for (const date of trackDates) {
-    countByMonth[getMonth(date)] = (countByMonth[getMonth(date)] ?? 0) + 1;
+  let lastDate = '';
+  for (const { startDate, endDate } of events.filter(isAttendedEvent)) {
+    // `events` are in date order, so a date up to `lastDate` is counted already.
+    while (lastDate < endDate) {
+      lastDate = lastDate < startDate ? startDate : addDays(lastDate, 1);
+      const month = getMonth(lastDate);
+      countByMonth[month] = (countByMonth[month] ?? 0) + 1;
+    }
   }
   return countByMonth;
 }
@@ -36,6 +39,12 @@ function insertMonthRows(rows, trackDayCountByMonth) {
     const trackDayCount = trackDayCountByMonth[month] ?? 0;
     return [{ type: 'month', key: month, month, trackDayCount }, row];
   });
+}
+
+/** Leaves out the rows that end before the first of `unfinishedEvents`, which cannot overlap any. */
+function findUnfinishedConflicts(unfinishedEvents, { events, blocks }) {
+  const canOverlap = row => row.endDate >= unfinishedEvents[0]?.startDate;
+  return findConflicts({ events: events.filter(canOverlap), blocks: blocks.filter(canOverlap) });
 }
 
 /** The first published event; among several that are live, one that the user attends. */
@@ -56,7 +65,9 @@ export function buildSeason({ events, blocks, filter, isPastShown, clock }) {
   const isUnfinished = event => !hasDateEnded(event.endDate, clock.now, event.venueTz);
   const filteredEvents = events.filter(event => matchesFilter(event.teamId, filter));
   const unfinishedEvents = filteredEvents.filter(isUnfinished);
-  const conflictsByEventId = groupConflictsByEventId(findConflicts({ events, blocks }));
+  const conflictsByEventId = groupConflictsByEventId(
+    findUnfinishedConflicts(unfinishedEvents, { events, blocks }),
+  );
   const listedEvents = isPastShown ? filteredEvents : unfinishedEvents;
 
   const eventRows = listedEvents.map(event => ({

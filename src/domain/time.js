@@ -4,6 +4,8 @@
 
 const MS_PER_MINUTE = 60 * 1000;
 const MS_PER_DAY = 24 * 60 * MS_PER_MINUTE;
+// Zones are from 12 hours behind UTC to 14 hours ahead.
+const MAX_OFFSET_MS = 14 * 60 * MS_PER_MINUTE;
 
 // Older phones reject zone names that are newer than their system. Each maps to the same rules.
 const LEGACY_ZONE_NAMES = {
@@ -94,8 +96,7 @@ export function getLocalDate(instant, timeZone) {
 /** Whether `date` is over in `timeZone` at `now`. The zone is consulted only when it can matter. */
 export function hasDateEnded(date, now, timeZone) {
   const msSinceUtcEnd = Date.parse(now) - (Date.parse(date) + MS_PER_DAY);
-  // No zone is a whole day from UTC.
-  return Math.abs(msSinceUtcEnd) >= MS_PER_DAY
+  return Math.abs(msSinceUtcEnd) > MAX_OFFSET_MS
     ? msSinceUtcEnd > 0
     : getLocalDate(now, timeZone) > date;
 }

@@ -27,12 +27,15 @@ async function captureError(task) {
 
 /** Runs single syncs and holds their status. It starts none by itself; see `startScheduler`. */
 export async function createSyncEngine({ store, api, userId, getNow, canSync, onUnexpectedError }) {
-  const { lastSyncedAt = null } = await store.read(getSyncState);
+  const [{ lastSyncedAt = null }, changeCounts] = await Promise.all([
+    store.read(getSyncState),
+    store.read(countChanges),
+  ]);
   const status = createStore({
     ...INITIAL_SYNC_STATUS,
     lastSyncedAt,
     isFirstSyncPending: lastSyncedAt === null,
-    ...(await store.read(countChanges)),
+    ...changeCounts,
   });
   store.subscribe(async () => status.setState(await store.read(countChanges)));
 

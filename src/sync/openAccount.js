@@ -33,16 +33,18 @@ export async function openAccount({ services, user, onRefusal }) {
   const syncRequests = createEmitter();
   let isClosed = false;
 
-  await ensureProfile(store, user);
-  const engine = await createSyncEngine({
-    store,
-    api,
-    userId,
-    getNow,
-    // A refused token is presented again once per launch, to learn of a later account deletion.
-    canSync: () => !isClosed && !api.isRefused(),
-    onUnexpectedError: error => services.crashReporter.recordError(error),
-  });
+  const [engine] = await Promise.all([
+    createSyncEngine({
+      store,
+      api,
+      userId,
+      getNow,
+      // A refused token is presented again once per launch, to learn of a later account deletion.
+      canSync: () => !isClosed && !api.isRefused(),
+      onUnexpectedError: error => services.crashReporter.recordError(error),
+    }),
+    ensureProfile(store, user),
+  ]);
 
   async function writeAndRequestSync(task, parameter) {
     await store.write(task, parameter);
