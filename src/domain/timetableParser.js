@@ -4,10 +4,11 @@
 import { addDays, listDates } from './calendarDate.js';
 import { countCharacters } from './text.js';
 import { getOffsetMinutes } from './time.js';
+import { removeMessagePrefixes } from './timetable/chatMessages.js';
 import { detectHasAmClass } from './timetable/clockTokens.js';
 import { detectIsDayFirst, resolveDay } from './timetable/dayResolver.js';
 import { isDocumentTitle, readEntries } from './timetable/entries.js';
-import { splitRecords } from './timetable/records.js';
+import { splitLines, splitRecords } from './timetable/records.js';
 import { guessSessionKind } from './timetable/sessionKind.js';
 import {
   detectHasDurationColumn,
@@ -27,7 +28,8 @@ import { mergeStackedLines } from './timetable/stackedLines.js';
  * @property {string} location
  * @property {string} note
  * @property {number[]} lineNumbers
- * @property {'afternoon' | 'nextDay' | 'weekday' | 'dayNumber' | 'sequence'} [assumption]
+ * @property {'afternoon' | 'nextDay' | 'weekday' | 'dayNumber' | 'sequence'
+ *   | 'messageTime'} [assumption]
  */
 
 /**
@@ -140,11 +142,15 @@ export function parseTimetable(text, event, { defaultDate } = {}) {
     result.unparsedLines.push({ lineNumber: 1, text: '', title: '', reason: 'textTooLong' });
     return result;
   }
+  const eventContext = createEventContext(event, defaultDate);
+  const lines = removeMessagePrefixes(splitLines(text), eventContext);
   const lineContext = {
-    ...createEventContext(event, defaultDate),
-    hasAmClass: detectHasAmClass(text),
+    ...eventContext,
+    hasAmClass: detectHasAmClass(
+      lines.map(line => (line.isChatNotice ? '' : line.text)).join('\n'),
+    ),
   };
-  const entries = mergeStackedLines(readEntries(splitRecords(text), lineContext), lineContext);
+  const entries = mergeStackedLines(readEntries(splitRecords(lines), lineContext), lineContext);
   const context = { ...lineContext, ...detectConventions(entries, lineContext.eventDates) };
   const titleEntryCount = countTitleEntries(entries);
 
@@ -174,6 +180,7 @@ export function parseTimetable(text, event, { defaultDate } = {}) {
       day = { ...day, assumption: 'sequence' };
     }
     previousMinutes = times.startMinutes;
+    const isPossibleMessage = entry.lines.some(line => line.isPossibleMessage);
     result.sessions.push({
       title: entry.title,
       startsAt: times.startsAt,
@@ -183,7 +190,7 @@ export function parseTimetable(text, event, { defaultDate } = {}) {
       location: entry.location ?? '',
       note: entry.note ?? '',
       lineNumbers: entry.lines.map(line => line.lineNumber),
-      assumption: times.assumption ?? day.assumption,
+      assumption: isPossibleMessage ? 'messageTime' : (times.assumption ?? day.assumption),
     });
   });
   return result;

@@ -164,6 +164,7 @@ describe('parseTimetable properties', () => {
       ...[' ', ' ', ' - ', '\t', '\t', ',', ';', '|', '"', '(', ')'],
     ),
     fc.constantFrom('\n', ' ', 'Saturday\n', '\n10:00-11:00 '),
+    fc.constantFrom('\n07/05/2027, 19:42 - ', '\n[06/05, 19:42] ', 'Tom: ', '<Media omitted>'),
     fc.string({ maxLength: 3 }),
   );
   const timetableText = fc
@@ -214,6 +215,8 @@ describe('parseTimetable properties', () => {
     ['long lines of punctuation', `x${' -'.repeat(490)}x\n`],
     ['long lines of brackets', `${'('.repeat(490)}${' '.repeat(490)}9:00\n`],
     ['long lines of cells', `${'1\t'.repeat(490)}\n`],
+    ['chat messages', '07/05/2027, 19:42 - Tom: FP1 09:00-10:00\n'],
+    ['one chat message', `07/05/2027, 19:42 - ${'a'.repeat(99000)}.`],
     ['open quotes', '"a\n'],
     ['stacked times', '9:00\na\n'],
   ])('reports every line of 100,000 characters of %s', (_, unit) => {

@@ -19,7 +19,7 @@ import { findZoneLabel } from './timeZoneLabels.js';
  *
  * @typedef {import('./lineReader.js').LineContent & {
  *   type: 'timed' | 'day' | 'header' | 'text',
- *   lines: { lineNumber: number, text: string }[],
+ *   lines: import('./records.js').TextLine[],
  * }} Entry A `day` entry without a date says that the day of the rows below it is unknown.
  */
 
@@ -130,7 +130,10 @@ export function readEntries(records, context) {
   let sessionColumns = null;
   let hasDayHeading = false;
 
-  function readRecord({ cells, delimiter }) {
+  function readRecord({ lines, cells, delimiter }) {
+    if (lines[0].isChatNotice) {
+      return [{ type: 'text', dates: [], title: '', reason: 'chatNotice' }];
+    }
     const text = cells.join('\t');
     if (text.length > MAX_LINE_LENGTH) {
       return [{ type: 'timed', dates: [], title: '', reason: 'lineTooLong' }];

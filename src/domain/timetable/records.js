@@ -4,10 +4,18 @@ import { readHeaderColumns } from './columnRoles.js';
 import { foldText } from './foldedText.js';
 
 /**
+ * @typedef {object} TextLine
+ * @property {number} lineNumber
+ * @property {string} text
+ * @property {boolean} [isChatNotice] The chat app wrote it, and its time is no session's.
+ * @property {boolean} [isPossibleMessage] It could be a chat message or a timetable row.
+ */
+
+/**
  * One line, or several that belong together, such as those of a quoted cell.
  *
  * @typedef {object} TextRecord
- * @property {{ lineNumber: number, text: string }[]} lines
+ * @property {TextLine[]} lines
  * @property {string[]} cells
  * @property {string | null} delimiter
  */
@@ -17,8 +25,6 @@ export const MAX_LINE_LENGTH = 1000;
 const MAX_LINES_PER_RECORD = 10;
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 const FOOTNOTE_PATTERN = /(\d[:.h]\d\d)[¹²³⁴†*]+/g;
-// Copied chat messages start with when and by whom they were sent: "[06/05, 19:42] Tom: ".
-const SENDER_PATTERN = /^\[(?=[^\]]*, \d)[\d/.,: -]+(?:[ap]m[\d/., ]*)?\] [^:]+: (?=\S)/i;
 const OPEN_QUOTE_PATTERN = /(?:^|[\t,;|])"(?:[^"]|"")*$/;
 const CLOSING_QUOTE_PATTERN = /^(?:[^"]|"")*"(?:$|[\t,;|])/;
 const MARKDOWN_EDGE_PATTERN = /^ *\||\| *$/g;
@@ -32,7 +38,8 @@ function isDateTile(line, nextLine) {
   );
 }
 
-function splitLines(text) {
+/** @returns {TextLine[]} */
+export function splitLines(text) {
   return text.split(/\r\n|[\n\r\v\f\u0085\u2028\u2029]/).map((line, index) => ({
     lineNumber: index + 1,
     text: line
@@ -91,17 +98,13 @@ function findHeaderDelimiter(text) {
 }
 
 /** @returns {TextRecord[]} Without blank lines. */
-export function splitRecords(text) {
-  const lines = splitLines(text);
+export function splitRecords(lines) {
   const records = [];
   let headerDelimiter;
   for (let lineIndex = 0; lineIndex < lines.length;) {
     const recordLines = lines.slice(lineIndex, lineIndex + countRecordLines(lines, lineIndex));
     lineIndex += recordLines.length;
-    const recordText = recordLines
-      .map(line => line.text)
-      .join(' ')
-      .replace(SENDER_PATTERN, '');
+    const recordText = recordLines.map(line => line.text).join(' ');
     if (recordText.trim() === '') {
       continue;
     }
