@@ -19,6 +19,7 @@ export async function renderPersonalEvent(rows = [], serviceOptions = {}) {
   const app = await renderApp({ account, now: SATURDAY_MORNING, ...serviceOptions });
   return {
     ...app,
+    account,
     openWeekend: () => pressButton(new RegExp(event.name)),
     pullSessions: async () => (await account.pullScope(`event:${event.id}`)).sessions,
   };

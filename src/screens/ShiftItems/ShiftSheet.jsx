@@ -14,6 +14,7 @@ import { listDefaultShiftIds, shiftItemTimes } from '../../domain/shiftItemTimes
 import { toggleIds } from '../../domain/toggleIds.js';
 import { useAction } from '../../hooks/useAction';
 import { useDisplayZone } from '../../hooks/useDisplayZone';
+import { useFilterExistingRows } from '../../hooks/useFilterExistingRows';
 import { useSaveChanges } from '../../hooks/useSaveChanges';
 import { useServices } from '../../hooks/useServices';
 import { getErrorMessage } from '../../i18n/messages';
@@ -28,6 +29,7 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
   const navigation = useNavigation();
   const saveChanges = useSaveChanges();
   const saveImmediately = useImmediateSave();
+  const filterExistingRows = useFilterExistingRows();
   const { haptics } = useServices();
   const { timeZone, isHomeTime } = useDisplayZone(event.venueTz);
   const [minuteCount, setMinuteCount] = useState(DEFAULT_MINUTES);
@@ -40,7 +42,10 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
   const isSeenByCrew = Boolean(event.teamId) && event.status === 'published';
 
   const undoMove = async undoChanges => {
-    if (await saveImmediately(undoChanges)) {
+    const changes = await filterExistingRows(undoChanges);
+    if (changes.length === 0) {
+      showToast({ isError: true, message: t('timetable.shift.nothingToUndo') });
+    } else if (await saveImmediately(changes)) {
       showToast({ message: t('timetable.shift.undone') });
     }
   };
