@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { renderPersonalEvent } from '../../../dev/testing/personalEvent';
 import { pressButton, pressButtonTwice } from '../../../dev/testing/pressButton';
 
@@ -29,6 +30,13 @@ it('saves only the rows that pass the filter', async () => {
   fireEvent.changeText(await screen.findByLabelText(/^Keep only/), 'gt4');
   await pressButton('Save 1 session');
   await expectSavedSessions(app, [{ title: 'GT4 Practice' }]);
+});
+
+it('announces the summary to screen readers when it changes', async () => {
+  await renderPreview(TWO_SERIES);
+  fireEvent.changeText(await screen.findByLabelText(/^Keep only/), 'gt4');
+  await screen.findByText('Save 1 session');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 new · 1 left out');
 });
 
 it('leaves out an unticked row', async () => {

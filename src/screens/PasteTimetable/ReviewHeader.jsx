@@ -7,6 +7,7 @@ import { useConfirm } from '../../components/Confirmation';
 import { Notice } from '../../components/Notice';
 import { SearchInput } from '../../components/SearchInput';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { listDates } from '../../domain/calendarDate.js';
 import { formatDate } from '../../domain/dateFormat.js';
 import { getRowStatus } from '../../domain/timetableReview.js';
@@ -69,6 +70,7 @@ export function ReviewFilter({ review, shownRows }) {
     .filter(([, count]) => count > 0)
     .map(([name, count]) => t(`timetable.review.summary.${name}`, { count }))
     .join(' · ');
+  useAnnouncement(summary);
 
   return (
     <View>
@@ -78,7 +80,7 @@ export function ReviewFilter({ review, shownRows }) {
         onChangeText={review.setQuery}
       />
       <View style={styles.summaryRow}>
-        <Text aria-live="polite" variant="caption" color="textMuted" style={styles.summary}>
+        <Text variant="caption" color="textMuted" style={styles.summary}>
           {summary}
         </Text>
         <Button

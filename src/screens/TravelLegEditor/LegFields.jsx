@@ -10,6 +10,7 @@ import { setFormValues } from '../../components/form/setFormValues';
 import { TextField } from '../../components/form/TextField';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatDuration } from '../../domain/dateFormat.js';
 import {
   estimateArrival,
@@ -97,8 +98,11 @@ function DurationDivider({ mode, minuteCount }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const hasDuration = minuteCount !== null && minuteCount >= 0;
+  const durationText =
+    hasDuration && t('travel.duration', { duration: formatDuration(minuteCount) });
+  useAnnouncement(durationText);
   return (
-    <View aria-live="polite" style={styles.divider}>
+    <View style={styles.divider}>
       <View style={styles.line} />
       <Icon
         source={ICON_BY_TRAVEL_MODE[mode]}
@@ -107,7 +111,7 @@ function DurationDivider({ mode, minuteCount }) {
       />
       {hasDuration && (
         <Text variant="captionStrong" color="accent" style={styles.duration}>
-          {t('travel.duration', { duration: formatDuration(minuteCount) })}
+          {durationText}
         </Text>
       )}
       <View style={styles.line} />
