@@ -60,15 +60,20 @@ export function formatRelativeTime(instant, referenceInstant, timeZone) {
   return isSameDate ? time : formatDateTime(instant, timeZone, 'weekdayDay');
 }
 
+/** As `formatDate`, with no-break spaces, so that a line cannot wrap inside the date. */
+export function formatUnbreakableDate(date, style) {
+  return formatDate(date, style).replace(/ /g, '\u00a0');
+}
+
 /** `3 May`, `3–5 May` or `30 Apr – 2 May`. */
 export function formatDateRange({ startDate, endDate }) {
-  const endText = formatDate(endDate, 'dayMonth');
+  const endText = formatUnbreakableDate(endDate, 'dayMonth');
   if (startDate === endDate) {
     return endText;
   }
   return getMonth(startDate) === getMonth(endDate)
     ? `${formatDate(startDate, 'day')}–${endText}`
-    : `${formatDate(startDate, 'dayMonth')} – ${endText}`;
+    : `${formatUnbreakableDate(startDate, 'dayMonth')} – ${endText}`;
 }
 
 /** `May`, or `May 2028` when `today` is in another year. */

@@ -14,9 +14,9 @@ it.each([
 });
 
 it.each([
-  ['2027-05-03', '2027-05-03', '3 May'],
-  ['2027-05-03', '2027-05-05', '3–5 May'],
-  ['2027-04-30', '2027-05-02', '30 Apr – 2 May'],
+  ['2027-05-03', '2027-05-03', '3\u00a0May'],
+  ['2027-05-03', '2027-05-05', '3–5\u00a0May'],
+  ['2027-04-30', '2027-05-02', '30\u00a0Apr – 2\u00a0May'],
 ])('formats %s to %s as %s', (startDate, endDate, expected) => {
   expect(formatDateRange({ startDate, endDate })).toBe(expected);
 });

@@ -6,7 +6,7 @@ import { DatedRow } from '../../components/DatedRow';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
 import { compareByStartDate, countDays } from '../../domain/calendarDate.js';
-import { formatDate, formatDateRange } from '../../domain/dateFormat.js';
+import { formatDate, formatDateRange, formatUnbreakableDate } from '../../domain/dateFormat.js';
 import { spacing } from '../../theme';
 
 function createSection(name, ranges) {
@@ -34,8 +34,8 @@ function formatRangeWithYear(range) {
   const { startDate, endDate } = range;
   const year = formatDate(endDate, 'year');
   return formatDate(startDate, 'year') === year
-    ? `${formatDateRange(range)} ${year}`
-    : `${formatDate(startDate, 'dayMonthYear')} – ${formatDate(endDate, 'dayMonthYear')}`;
+    ? `${formatDateRange(range)}\u00a0${year}`
+    : [startDate, endDate].map(date => formatUnbreakableDate(date, 'dayMonthYear')).join(' – ');
 }
 
 export function BusyDateRow({ row: { section, range } }) {
