@@ -155,6 +155,16 @@ describe('two managers', () => {
     expect((await pullEventRows()).eventAssignments).toHaveLength(1);
   });
 
+  it("keeps the first manager's assignment when the second undoes a duplicate", async () => {
+    const fields = { eventId, membershipId: second.membershipId };
+    await first.create('eventAssignment', fields);
+    const duplicate = buildCreate('eventAssignment', fields);
+
+    await second.push([duplicate, buildDelete('eventAssignment', duplicate.entityId)]);
+
+    expect((await pullEventRows()).eventAssignments).toMatchObject([fields]);
+  });
+
   it('rejects the second invite of an address, whatever its case', async () => {
     const { teamId } = team;
     await first.create('membership', { teamId, inviteEmail: 'ana@example.com' });
