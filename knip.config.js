@@ -1,7 +1,7 @@
 module.exports = {
   entry: [
     'bench/processes/*.mjs',
-    'dev/preview/main.jsx',
+    'dev/preview/main.js',
     '*.test.{js,jsx}',
     '{dev,simulation,src}/**/*.test.{js,jsx}',
     'simulation/worker.mjs',

@@ -1,15 +1,13 @@
 // react-native-web reports the browser window as the screen and ignores the system text size.
 // This module reports the phone frame instead and scales text as a phone does.
 import { createContext, useContext, useSyncExternalStore } from 'react';
-import { Dimensions, StyleSheet, Switch, Text, TextInput } from 'react-native';
+import { Dimensions, Pressable, StyleSheet, Switch, Text, TextInput } from 'react-native';
 
 const DEFAULT_FONT_SIZE = 14;
-const ParentTextContext = createContext(null);
+const TextScalingContext = createContext({ fontScale: 1 });
 const dimensionListeners = new Set();
 let fontScale = 1;
 let metrics;
-
-const getFontScale = () => fontScale;
 
 function subscribeToDimensions(listener) {
   dimensionListeners.add(listener);
@@ -41,22 +39,27 @@ function enableFontScaling(Component) {
   const renderUnscaled = Component.render;
 
   Component.render = function ScaledText(props, ref) {
-    const systemScale = useSyncExternalStore(subscribeToDimensions, getFontScale);
-    const parent = useContext(ParentTextContext);
+    const scaling = useContext(TextScalingContext);
+    if (scaling.fontScale === 1) {
+      return renderUnscaled(props, ref);
+    }
     const maxMultiplier =
-      props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? parent?.maxMultiplier);
-    const multiplier = Math.min(systemScale, maxMultiplier || Infinity);
-    const style =
-      multiplier === 1
-        ? props.style
-        : [props.style, getScaledStyle(props.style, multiplier, parent !== null)];
-
-    return (
-      <ParentTextContext value={{ maxMultiplier }}>
-        {renderUnscaled({ ...props, style }, ref)}
-      </ParentTextContext>
+      props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? scaling.maxMultiplier);
+    const multiplier = Math.min(scaling.fontScale, maxMultiplier || Infinity);
+    const style = [props.style, getScaledStyle(props.style, multiplier, scaling.isNested)];
+    const children = props.children && (
+      <TextScalingContext value={{ ...scaling, maxMultiplier, isNested: true }}>
+        {props.children}
+      </TextScalingContext>
     );
+    return renderUnscaled({ ...props, style, children }, ref);
   };
+}
+
+/** Gives the text below it the emulated system text size. */
+export function FontScaleProvider({ children }) {
+  const currentScale = useSyncExternalStore(subscribeToDimensions, () => fontScale);
+  return <TextScalingContext value={{ fontScale: currentScale }}>{children}</TextScalingContext>;
 }
 
 /** Marks each switch for preview.css. A `:has()` rule restyles the whole page on each DOM change. */
@@ -64,6 +67,12 @@ function markSwitches() {
   const renderUnmarked = Switch.render;
   Switch.render = (props, ref) =>
     renderUnmarked({ ...props, dataSet: { switch: props.value ? 'on' : 'off' } }, ref);
+}
+
+/** react-native-web reports the start of a press 50 ms late, and a phone at once. */
+function removePressDelay() {
+  const renderDelayed = Pressable.type.render;
+  Pressable.type.render = (props, ref) => renderDelayed({ delayPressIn: 0, ...props }, ref);
 }
 
 export function installDisplayEmulation() {
@@ -75,4 +84,5 @@ export function installDisplayEmulation() {
   enableFontScaling(Text);
   enableFontScaling(TextInput);
   markSwitches();
+  removePressDelay();
 }

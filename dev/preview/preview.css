@@ -34,6 +34,11 @@ textarea {
   outline: none;
 }
 
+/* React Native's default, which react-native-svg does not set on the web. */
+svg {
+  flex-shrink: 0;
+}
+
 /* react-native-web draws a small switch with a teal thumb. This gives it the shape of a phone's. */
 [data-switch] {
   width: 51px !important;

@@ -5,12 +5,16 @@ import { captureScreenshots, PHONE_VIEWPORT } from './screenshots.js';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
+/** The app's code loads after the page's `load` event. */
+const waitForMount = page => page.waitForFunction(() => window.preview, null, { polling: 100 });
+
 /** One device: a browser context with its own storage and SQLite files. `page` is Playwright's. */
 class Phone {
   uncaughtErrors = [];
 
-  constructor(page) {
+  constructor(page, devTools) {
     this.page = page;
+    this.devTools = devTools;
     page.on('pageerror', error => this.uncaughtErrors.push(error.stack));
   }
 
@@ -42,6 +46,7 @@ class Phone {
   /** Kills the app and opens it again. */
   async restart() {
     await this.page.reload();
+    await waitForMount(this.page);
   }
 
   /** Sends the app to the background and back, which also triggers a sync. */
@@ -137,10 +142,12 @@ export async function launchPhone(
     timezoneId: timeZone,
     viewport: PHONE_VIEWPORT,
   });
-  const phone = new Phone(await context.newPage());
-  const devTools = await context.newCDPSession(phone.page);
+  const page = await context.newPage();
+  const devTools = await context.newCDPSession(page);
+  const phone = new Phone(page, devTools);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
-  await beforeLaunch?.(phone.page);
-  await phone.page.goto(previewUrl);
+  await beforeLaunch?.(page);
+  await page.goto(previewUrl);
+  await waitForMount(page);
   return phone;
 }

@@ -4,7 +4,6 @@ import { createConnectivityFetch, createFakeConnectivity } from '../connectivity
 import { FakeDateTimePicker } from '../FakeDateTimePicker';
 import { FakeMapView } from '../FakeMapView';
 import { createRecordingServices } from '../recordingServices';
-import { createBrowserSqlite } from './browserSqlite';
 import { createBrowserStorage } from './browserStorage';
 import { showNotice } from './previewNotice';
 
@@ -15,7 +14,7 @@ function downloadFile({ fileName, mimeType, content }) {
 }
 
 /**
- * The preview's services. `device` holds the emulated state that a test chose:
+ * The preview's services, except `sqlite`. The parameter is the emulated state that a test chose:
  * `{ clockOffsetMs, isOffline }`.
  */
 export function createBrowserServices({ clockOffsetMs = 0, isOffline = false }) {
@@ -34,7 +33,6 @@ export function createBrowserServices({ clockOffsetMs = 0, isOffline = false }) 
     fetch: createConnectivityFetch(connectivity, window.fetch),
     secureStorage: createBrowserStorage('secure'),
     settingsStorage: createBrowserStorage('settings'),
-    sqlite: createBrowserSqlite(),
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,
     ...createRecordingServices({
