@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useColors } from '../theme';
 
 /** A decorative Lucide icon. `color` is a key of the palette; `tintColor` is a team's colour. */
@@ -11,9 +10,5 @@ export const Icon = memo(function LucideIcon({
   strokeWidth = 2,
 }) {
   const colors = useColors();
-  return (
-    <View aria-hidden>
-      <Source color={tintColor ?? colors[color]} size={size} strokeWidth={strokeWidth} />
-    </View>
-  );
+  return <Source color={tintColor ?? colors[color]} size={size} strokeWidth={strokeWidth} />;
 });
