@@ -10,7 +10,7 @@ import { Text } from './Text';
  * An event of `useEvents` with its team's colour bar. It adds the draft, cancelled and queued
  * badges itself; `badges` are further keyed `Badge` elements and `trailing` stands at the right.
  */
-export function EventCard({ event, badges = [], trailing, onPress }) {
+export function EventCard({ event, badges = [], trailing, ...pressProps }) {
   const colors = useColors();
   const isLargeText = useIsLargeText();
   const { mark } = useTeamColors(event.team?.colour);
@@ -24,7 +24,7 @@ export function EventCard({ event, badges = [], trailing, onPress }) {
   ].filter(Boolean);
 
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card style={styles.card} {...pressProps}>
       <View
         role="img"
         aria-label={event.team?.name ?? i18n.t('common.personal')}

@@ -7,6 +7,7 @@ import { DatedRow } from './DatedRow';
 import { EventCard } from './EventCard';
 import { getCountdown } from '../domain/countdown.js';
 import { useDateClock } from '../hooks/useDateClock';
+import { usePrefetchEvent } from '../hooks/usePrefetchEvent';
 import { i18n } from '../i18n/i18n';
 
 function describeConflicts(event, conflicts) {
@@ -29,6 +30,7 @@ export function EventRow({ event, conflicts }) {
 
 const LabelledEventRow = memo(function Row({ event, conflictLabel }) {
   const navigation = useNavigation();
+  const prefetchEvent = usePrefetchEvent();
   const countdown = getCountdown(event, useDateClock());
   const badges = [
     event.changeCount > 0 && (
@@ -49,6 +51,7 @@ const LabelledEventRow = memo(function Row({ event, conflictLabel }) {
         event={event}
         badges={badges}
         trailing={<CountdownLabel countdown={countdown} />}
+        onPressIn={() => prefetchEvent(event.id)}
         onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
       />
     </DatedRow>

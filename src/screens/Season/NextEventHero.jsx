@@ -7,6 +7,7 @@ import { HeroPanel } from '../../components/HeroPanel';
 import { TeamLabel } from '../../components/TeamDot';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { usePrefetchEvent } from '../../hooks/usePrefetchEvent';
 import { getVenueAndDates } from '../../i18n/rowTitles';
 import { spacing, useIsLargeText } from '../../theme';
 import { NextStepLine } from './NextStepLine';
@@ -17,6 +18,7 @@ const MAX_HEADING_LENGTH = 28;
 export const NextEventHero = memo(function Hero({ event, countdown }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const prefetchEvent = usePrefetchEvent();
   const isLargeText = useIsLargeText();
   const isUpcoming = countdown.state === 'upcoming';
   const label = t(countdown.state === 'live' ? 'season.hero.live' : 'season.hero.next', {
@@ -24,7 +26,10 @@ export const NextEventHero = memo(function Hero({ event, countdown }) {
   });
 
   return (
-    <Touchable onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}>
+    <Touchable
+      onPressIn={() => prefetchEvent(event.id)}
+      onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
+    >
       <HeroPanel teamColour={event.team?.colour}>
         <View style={styles.labelRow}>
           <TeamLabel colour={event.team?.colour} label={label} />
