@@ -2,13 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
 import { Button } from '../Button';
 import { useConfirm } from '../Confirmation';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { EditorFooter } from './EditorFooter';
 import { useDiscardPrompt } from './useDiscardPrompt';
 import { useSubmitError } from './useSubmitError';
 
@@ -39,14 +38,10 @@ export function EditorSheet({
   const navigation = useNavigation();
   const confirm = useConfirm();
   const { haptics } = useServices();
-  const { errors, isDirty, isSubmitting, isSubmitted } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const runSingleFlight = useSingleFlight();
   const runWithoutPrompt = useDiscardPrompt(isDirty);
   const { errorNotice, catchSubmitError } = useSubmitError(form, fieldByErrorCode);
-  const hasFieldError = Object.keys(errors).length > 0;
-  // The field that disables Save may be scrolled out of view. The summary takes the second button's
-  // height, so that the footer leaves room for the fields above the keyboard.
-  const isErrorSummaryShown = isSubmitted && hasFieldError;
 
   const commitEdit = writeChanges =>
     runWithoutPrompt(() =>
@@ -72,25 +67,16 @@ export function EditorSheet({
   const footer = (
     <>
       {errorNotice}
-      {isErrorSummaryShown && (
-        <Text variant="captionStrong" color="danger" style={styles.errorSummary}>
-          {t('validation.summary')}
-        </Text>
-      )}
-      <Button
-        label={saveLabel ?? t('common.save')}
-        isDisabled={hasFieldError}
-        isLoading={isSubmitting}
-        onPress={createSubmitHandler(onSave)}
+      <EditorFooter
+        saveLabel={saveLabel}
+        onSave={createSubmitHandler(onSave)}
+        secondaryButton={
+          secondarySave && {
+            label: secondarySave.label,
+            onPress: createSubmitHandler(secondarySave.onSave),
+          }
+        }
       />
-      {secondarySave && !isErrorSummaryShown && (
-        <Button
-          variant="link"
-          label={secondarySave.label}
-          isDisabled={hasFieldError || isSubmitting}
-          onPress={createSubmitHandler(secondarySave.onSave)}
-        />
-      )}
     </>
   );
 
@@ -105,7 +91,3 @@ export function EditorSheet({
     </FormProvider>
   );
 }
-
-const styles = StyleSheet.create({
-  errorSummary: { textAlign: 'center' },
-});
