@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { List } from '../components/List';
+import { PagedList } from '../components/PagedList';
 import { Screen, useListContentStyle } from '../components/Screen';
 import { SectionHeading } from '../components/SectionHeading';
 import { SyncBanner } from '../components/SyncBanner';
@@ -30,19 +30,12 @@ const getEntryType = entry => entry.type;
 
 export function PlannerScreen() {
   const today = useToday();
-  const { data: events } = useEvents();
-  const { data: blocks } = useBlocks();
-  const { data: legs } = useTravelLegs();
   const listRef = useRef(null);
   // Null follows today, so that the Planner moves on when the month ends.
   const [chosenMonth, setChosenMonth] = useState(null);
   useScrollToTop(listRef);
 
   const month = chosenMonth ?? getMonth(today);
-  const plan = useMemo(
-    () => events && blocks && legs && buildPlannerMonth(month, { events, blocks, legs }),
-    [month, events, blocks, legs],
-  );
 
   const showMonth = monthUpdate => {
     setChosenMonth(monthUpdate);
@@ -63,17 +56,26 @@ export function PlannerScreen() {
         />
       }
     >
-      {plan && (
-        <MonthList listRef={listRef} month={month} today={today} plan={plan} onStep={stepMonth} />
-      )}
+      <MonthList listRef={listRef} month={month} today={today} onStep={stepMonth} />
     </Screen>
   );
 }
 
-function MonthList({ listRef, month, today, plan, onStep }) {
+function MonthList({ listRef, month, today, onStep }) {
   const { t } = useTranslation();
   const listContentStyle = useListContentStyle();
   const isFirstSyncPending = useSyncStatus(status => status.isFirstSyncPending);
+  const { data: events } = useEvents();
+  const { data: blocks } = useBlocks();
+  const { data: legs } = useTravelLegs();
+  const plan = useMemo(
+    () => events && blocks && legs && buildPlannerMonth(month, { events, blocks, legs }),
+    [month, events, blocks, legs],
+  );
+
+  if (!plan) {
+    return null;
+  }
   const hasEntries = plan.entries.length > 0;
 
   const listHeader = (
@@ -92,8 +94,9 @@ function MonthList({ listRef, month, today, plan, onStep }) {
   );
 
   return (
-    <List
+    <PagedList
       ref={listRef}
+      pageKey={month}
       data={plan.entries}
       renderItem={renderEntry}
       keyExtractor={getEntryKey}

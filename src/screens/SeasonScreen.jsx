@@ -1,4 +1,4 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import { memo, useDeferredValue, useMemo, useRef, useState } from 'react';
@@ -26,13 +26,20 @@ const renderRow = ({ item }) => <SeasonRow row={item} />;
 const getRowKey = row => row.key;
 const getRowType = row => row.type;
 
-export function SeasonScreen({ navigation }) {
-  const { t } = useTranslation();
-  const { data: events } = useEvents();
-  const { data: blocks } = useBlocks();
-  const hasEvents = events?.length > 0;
+export function SeasonScreen() {
+  return (
+    <Screen header={<SeasonHeader />} isScrollable={false}>
+      <SeasonContent />
+    </Screen>
+  );
+}
 
-  const header = (
+function SeasonHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasEvents = useEvents().data?.length > 0;
+
+  return (
     <TitleHeader title={t('season.title')}>
       {hasEvents && (
         <>
@@ -51,12 +58,12 @@ export function SeasonScreen({ navigation }) {
       )}
     </TitleHeader>
   );
+}
 
-  return (
-    <Screen header={header} isScrollable={false}>
-      {events && blocks && <DeferredSeasonList events={events} blocks={blocks} />}
-    </Screen>
-  );
+function SeasonContent() {
+  const { data: events } = useEvents();
+  const { data: blocks } = useBlocks();
+  return events && blocks && <DeferredSeasonList events={events} blocks={blocks} />;
 }
 
 /** Season stays mounted behind every editor, so a save draws the screen in front of it first. */

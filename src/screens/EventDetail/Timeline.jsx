@@ -1,5 +1,6 @@
+import { useCallback, useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { List } from '../../components/List';
+import { PagedList } from '../../components/PagedList';
 import { getLocalDate } from '../../domain/time.js';
 import { getLastItemBoundary, isItemRunning } from '../../domain/timeline.js';
 import { useDateClock } from '../../hooks/useDateClock';
@@ -10,6 +11,10 @@ import { CurrentTimeLine } from './CurrentTimeLine';
 import { TimelineRow } from './TimelineRow';
 
 const CURRENT_TIME_ROW = { id: 'currentTime' };
+
+const getRowKey = item => item.id;
+// A row that is recycled for the same entity keeps its icon.
+const getRowType = item => item.entity ?? item.id;
 
 function insertCurrentTimeRow(items, now) {
   const startedItems = items.filter(item => item.startsAt <= now);
@@ -27,26 +32,34 @@ export function Timeline({ event, date, items, ...listProps }) {
   const isToday = date === getLocalDate(now, event.venueTz);
   const hasCurrentTime = isHappening && isToday && items.length > 0;
 
-  const renderRow = ({ item }) =>
-    item === CURRENT_TIME_ROW ? (
-      <CurrentTimeLine timeZone={timeZone} tabDate={date} />
-    ) : (
-      <TimelineRow
-        item={item}
-        timeZone={timeZone}
-        tabDate={date}
-        isOtherZone={timeZone !== event.venueTz}
-        isRunning={isHappening && isItemRunning(item, lastBoundary)}
-      />
-    );
+  const rows = useMemo(
+    () => (hasCurrentTime ? insertCurrentTimeRow(items, lastBoundary) : items),
+    [hasCurrentTime, items, lastBoundary],
+  );
+
+  const renderRow = useCallback(
+    ({ item }) =>
+      item === CURRENT_TIME_ROW ? (
+        <CurrentTimeLine timeZone={timeZone} tabDate={date} />
+      ) : (
+        <TimelineRow
+          item={item}
+          timeZone={timeZone}
+          tabDate={date}
+          isOtherZone={timeZone !== event.venueTz}
+          isRunning={isHappening && isItemRunning(item, lastBoundary)}
+        />
+      ),
+    [date, event.venueTz, isHappening, lastBoundary, timeZone],
+  );
 
   return (
-    <List
-      data={hasCurrentTime ? insertCurrentTimeRow(items, lastBoundary) : items}
+    <PagedList
+      pageKey={date}
+      data={rows}
       renderItem={renderRow}
-      keyExtractor={item => item.id}
-      // A row that is recycled for the same entity keeps its icon.
-      getItemType={item => item.entity ?? item.id}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
       scrollEventThrottle={16}
       contentContainerStyle={{ paddingBottom: bottom + spacing.edge }}
       {...listProps}

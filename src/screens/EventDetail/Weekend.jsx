@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLightStatusBar } from '../../components/statusBar';
@@ -41,6 +41,8 @@ export function Weekend({ view, changes, isViewAs, initialDate }) {
   const [areTabsPinned, setAreTabsPinned] = useState(false);
   const [chosenDate, setChosenDate] = useState(initialDate);
   const [isOnlyMine, setIsOnlyMine] = useState(false);
+  // The footer is usually below the viewport, so the first frame does not wait for it.
+  const isFooterMounted = useDeferredValue(true, false);
 
   const { event } = view;
   const countdown = useMemo(() => getCountdown(event, clock), [event, clock]);
@@ -98,7 +100,7 @@ export function Weekend({ view, changes, isViewAs, initialDate }) {
   const footer = (
     <View style={styles.padded}>
       {dayItems.length === 0 && <EmptyDay view={view} date={date} isOnlyMine={isOnlyMine} />}
-      <WeekendFooter view={view} isViewAs={isViewAs} />
+      {isFooterMounted && <WeekendFooter view={view} isViewAs={isViewAs} />}
     </View>
   );
 

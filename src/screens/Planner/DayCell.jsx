@@ -11,6 +11,7 @@ import { createStyleHook, radii, spacing } from '../../theme';
 import { MAX_GRID_FONT_SCALE } from './gridMetrics';
 
 const MARK_SIZE = 12;
+const HINT = i18n.t('planner.day.hint');
 
 /** A `Day` of the grid. It lies under the week's bars. */
 export const DayCell = memo(function Cell({
@@ -33,19 +34,18 @@ export const DayCell = memo(function Cell({
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
-      accessibilityHint={i18n.t('planner.day.hint')}
+      accessibilityHint={HINT}
       onPress={() => onOpen('BlockEditor', { date })}
       style={styles.cell}
     >
-      <View style={[styles.date, isToday && styles.today]}>
-        <Text
-          variant={isInMonth || isToday ? 'rowTitle' : 'body'}
-          color={isToday ? 'textInverse' : dateColor}
-          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        >
-          {formatDate(date, 'day')}
-        </Text>
-      </View>
+      <Text
+        variant={isInMonth || isToday ? 'rowTitle' : 'body'}
+        color={isToday ? 'textInverse' : dateColor}
+        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        style={[styles.date, isToday && styles.today]}
+      >
+        {formatDate(date, 'day')}
+      </Text>
       {(hasConflict || Boolean(travelMode)) && (
         <View style={styles.marks}>
           {hasConflict && (
@@ -61,8 +61,8 @@ export const DayCell = memo(function Cell({
 });
 
 const useStyles = createStyleHook(colors => ({
-  cell: { flex: 1, alignItems: 'center', paddingTop: spacing.xs },
-  date: { minWidth: 29, height: 29, alignItems: 'center', justifyContent: 'center' },
-  today: { borderRadius: radii.full, backgroundColor: colors.accent },
+  cell: { flex: 1, alignItems: 'center', paddingTop: 3 },
+  date: { minWidth: 29, paddingHorizontal: 3, paddingVertical: 4.5, textAlign: 'center' },
+  today: { borderRadius: radii.full, overflow: 'hidden', backgroundColor: colors.accent },
   marks: { position: 'absolute', top: spacing.xs, right: 0, gap: spacing.xxs },
 }));

@@ -1,4 +1,5 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ICON_BY_BLOCK_TYPE } from '../../components/entityIcons';
 import { Icon } from '../../components/Icon';
@@ -13,95 +14,83 @@ import { getLaneFrame, MAX_GRID_FONT_SCALE } from './gridMetrics';
 const BAR_RADIUS = 6;
 const ICON_SIZE = 12;
 
-/** A `Bar` of the grid, which passes the route of its event or block to `onOpen`. */
-export function EntryBar({ bar, onOpen }) {
-  const Bar = bar.entry.event ? EventBar : BlockBar;
-  return <Bar bar={bar} onOpen={onOpen} />;
-}
-
 /** An event that the user does not attend is only outlined. */
-function EventBar({ bar, onOpen }) {
-  const { event } = bar.entry;
-  const colors = useColors();
-  const { mark, tint } = useTeamColors(event.team?.colour);
+function describeEventBar(event, { isStart, colors, teamColors: { mark, tint } }) {
   const isCancelled = event.status === 'cancelled';
   const isAttended = isAttendedEvent(event);
-  const fillStyle = isAttended
-    ? [{ backgroundColor: tint, borderLeftColor: mark }, bar.isStart && styles.markedStart]
-    : [styles.outlined, { borderColor: isCancelled ? colors.busy : mark }];
-
-  return (
-    <BarButton
-      bar={bar}
-      row={event}
-      labelParts={[
-        event.name,
-        event.venueName,
-        event.team?.name,
-        event.status !== 'published' && i18n.t(`common.eventStatus.${event.status}`),
-        !event.isAssigned && i18n.t('planner.notOnCrew'),
-      ]}
-      fillStyle={fillStyle}
-      onPress={() => onOpen('EventDetail', { eventId: event.id })}
-    >
-      <BarTitle color={isAttended ? 'text' : 'textMuted'} isStruckThrough={isCancelled}>
-        {event.venueName || event.name}
-      </BarTitle>
-    </BarButton>
-  );
+  return {
+    title: event.venueName || event.name,
+    titleColor: isAttended ? 'text' : 'textMuted',
+    titleStyle: isCancelled && styles.struckThrough,
+    labelParts: [
+      event.name,
+      event.venueName,
+      event.team?.name,
+      event.status !== 'published' && i18n.t(`common.eventStatus.${event.status}`),
+      !event.isAssigned && i18n.t('planner.notOnCrew'),
+    ],
+    fillStyle: isAttended
+      ? [{ backgroundColor: tint, borderLeftColor: mark }, isStart && styles.markedStart]
+      : [styles.outlined, { borderColor: isCancelled ? colors.busy : mark }],
+    route: ['EventDetail', { eventId: event.id }],
+  };
 }
 
-function BlockBar({ bar, onOpen }) {
-  const { block } = bar.entry;
-  const colors = useColors();
+/** A block of one day has no room for its title, and shows an icon. */
+function describeBlockBar(block, { columnCount, colors }) {
   const typeName = i18n.t(`common.blockType.${block.type}`);
-  const hasRoomForText = bar.columnCount > 1;
-
-  return (
-    <BarButton
-      bar={bar}
-      row={block}
-      labelParts={[typeName]}
-      fillStyle={[{ backgroundColor: colors.border }, !hasRoomForText && styles.centered]}
-      onPress={() => onOpen('BlockEditor', { blockId: block.id })}
-    >
-      {hasRoomForText ? (
-        <BarTitle color="textMuted">{typeName}</BarTitle>
-      ) : (
-        <Icon source={ICON_BY_BLOCK_TYPE[block.type]} color="textMuted" size={ICON_SIZE + 2} />
-      )}
-    </BarButton>
-  );
+  const icon = columnCount === 1 && ICON_BY_BLOCK_TYPE[block.type];
+  return {
+    icon,
+    title: typeName,
+    titleColor: 'textMuted',
+    labelParts: [typeName],
+    fillStyle: [{ backgroundColor: colors.border }, icon && styles.centered],
+    route: ['BlockEditor', { blockId: block.id }],
+  };
 }
 
-function BarButton({ bar, row, labelParts, fillStyle, onPress, children }) {
+/**
+ * A `Bar` of the grid, which passes the route of its `event` or `block` to `onOpen`. It takes the
+ * bar's properties one by one, so that a save renders only the bars that it changes.
+ */
+export const EntryBar = memo(function Bar({ event, block, onOpen, ...bar }) {
+  const colors = useColors();
+  const teamColors = useTeamColors(event?.team?.colour);
+  const row = event ?? block;
+  const describeBar = event ? describeEventBar : describeBlockBar;
+  const { icon, title, titleColor, titleStyle, labelParts, fillStyle, route } = describeBar(row, {
+    ...bar,
+    colors,
+    teamColors,
+  });
   const label = [...labelParts, formatDateRange(row), row.isQueued && i18n.t('common.queued')]
     .filter(Boolean)
     .join(', ');
 
   return (
-    <Touchable aria-label={label} onPress={onPress} style={getLaneFrame(bar)}>
+    <Touchable aria-label={label} onPress={() => onOpen(...route)} style={getLaneFrame(bar)}>
       <View style={[styles.bar, bar.isStart && styles.start, bar.isEnd && styles.end, fillStyle]}>
-        {children}
+        {icon ? (
+          <Icon source={icon} color="textMuted" size={ICON_SIZE + 2} />
+        ) : (
+          <Text
+            variant="badge"
+            color={titleColor}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            style={[styles.title, titleStyle]}
+          >
+            {title}
+          </Text>
+        )}
         {row.isQueued && (
           <Icon source={CloudUpload} color="warning" size={ICON_SIZE} strokeWidth={2.4} />
         )}
       </View>
     </Touchable>
   );
-}
-
-function BarTitle({ isStruckThrough, ...textProps }) {
-  return (
-    <Text
-      variant="badge"
-      numberOfLines={1}
-      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-      style={[styles.title, isStruckThrough && styles.struckThrough]}
-      {...textProps}
-    />
-  );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {

@@ -54,8 +54,14 @@ export function WeekRow({ week, month, today, onOpen }) {
       ))}
       {week.bars
         .filter(bar => bar.laneIndex < barLaneCount)
-        .map(bar => (
-          <EntryBar key={bar.entry.key} bar={bar} onOpen={onOpen} />
+        .map(({ entry, ...position }, barIndex) => (
+          <EntryBar
+            key={barIndex}
+            event={entry.event}
+            block={entry.block}
+            onOpen={onOpen}
+            {...position}
+          />
         ))}
       {countHiddenBars(week, barLaneCount).map(renderHiddenCount)}
     </View>
