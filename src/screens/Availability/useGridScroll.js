@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Animated } from 'react-native';
 import { COLUMN_WIDTH } from './gridLayout';
 
@@ -9,9 +9,15 @@ import { COLUMN_WIDTH } from './gridLayout';
 export function useGridScroll({ initialColumnIndex, rowHeight }) {
   const horizontalRef = useRef(null);
   const verticalRef = useRef(null);
-  const [scrollX] = useState(() => new Animated.Value(initialColumnIndex * COLUMN_WIDTH));
+  const [initialOffset] = useState(initialColumnIndex * COLUMN_WIDTH);
+  const [scrollX] = useState(() => new Animated.Value(initialOffset));
   const [columnIndex, setColumnIndex] = useState(initialColumnIndex);
   const [rowIndex, setRowIndex] = useState(0);
+
+  // Otherwise the first frame shows the start of the year, where no column is rendered.
+  useLayoutEffect(() => {
+    horizontalRef.current.scrollTo({ x: initialOffset, animated: false });
+  }, [initialOffset]);
 
   const handleHorizontalScroll = useMemo(
     () =>
@@ -41,7 +47,7 @@ export function useGridScroll({ initialColumnIndex, rowHeight }) {
     horizontalProps: {
       ref: horizontalRef,
       onScroll: handleHorizontalScroll,
-      // A scroll view can scroll only once its content has a size.
+      // A scroll view ignores an offset until its content has a size, which can come later.
       onContentSizeChange: () => scrollToColumn(columnIndex),
     },
     verticalProps: { ref: verticalRef, onScroll: handleVerticalScroll },
