@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { createMemoryStorage } from '../dev/fakes/memoryStorage.js';
 import { createNodeSqlite } from '../dev/fakes/nodeSqlite.js';
 import { writeStoredAccount, writeTokenPair } from '../src/auth/authStorage.js';
@@ -51,6 +52,12 @@ export class Device {
       };
     const guardStorage = storage => ({ ...storage, setItem: guardCall(storage.setItem) });
     const handleRequest = async request => {
+      // A page is stored while the next is requested. A crash during those statements loses the
+      // request, which would otherwise race the following steps.
+      await yieldToEventLoop();
+      if (this.launchId !== launchId) {
+        return new Promise(() => {});
+      }
       try {
         return await this.handleRequest(request);
       } catch (error) {

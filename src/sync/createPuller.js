@@ -1,7 +1,7 @@
 import { createNetworkError } from '../api/ApiError.js';
-import { getSyncState } from '../database/syncStateRepository.js';
+import { getScopeVersions, getSyncState } from '../database/syncStateRepository.js';
 import { USER_SCOPE_KEY } from '../domain/scopes.js';
-import { storePullPage } from './storePullPage.js';
+import { listStaleKeys, storePullPage } from './storePullPage.js';
 
 const MAX_SCOPES_PER_REQUEST = 16;
 
@@ -59,16 +59,19 @@ export function createPuller({ store, api }) {
     const receivedKeys = new Set();
     const firstPage = await requestFirstPage();
     let page = firstPage;
-    while (page.manifest) {
+    while (page?.manifest) {
       page.scopes.forEach(scope => receivedKeys.add(scope.key));
       // A scope that changes again after it arrived is left to the next sync, so that the pull
       // ends even while a manager keeps editing.
-      const staleKeys = await store.write(storePullPage, page);
+      const staleKeys = listStaleKeys(page.manifest, await store.read(getScopeVersions));
       const missingKeys = staleKeys.filter(key => !receivedKeys.has(key));
-      if (missingKeys.length === 0) {
-        break;
-      }
-      page = await requestScopes(missingKeys, page);
+      // The next page downloads while this one is stored. Both end before either failure is thrown.
+      const tasks = [
+        store.write(storePullPage, page),
+        missingKeys.length > 0 ? requestScopes(missingKeys, page) : null,
+      ];
+      await Promise.allSettled(tasks);
+      [, page] = await Promise.all(tasks);
     }
     scopesPerRequest = Math.min(scopesPerRequest * 2, MAX_SCOPES_PER_REQUEST);
     return firstPage.pulledAt;

@@ -139,6 +139,18 @@ test('stores each page as it arrives and resumes after a restart', async () => {
   expect(await device.listEvents()).toHaveLength(20);
 });
 
+test('keeps a stored page when the request for the next fails', async () => {
+  const device = await createDeviceWithUnpulledEvents(1);
+  device.server.create('personalBlock');
+  device.server.intercept(PULL, ({ respond }) => respond());
+  device.server.intercept(PULL, dropRequest);
+
+  const { error } = await device.sync();
+
+  expect(error.code).toBe('NETWORK_ERROR');
+  expect(await device.listBlocks()).toHaveLength(1);
+});
+
 test('asks for fewer scopes after a timeout', async () => {
   const device = await createDeviceWithUnpulledEvents(20);
   device.server.intercept(PULL, ({ respond }) => respond());

@@ -41,11 +41,12 @@ async function replaceScopes(transaction, scopes) {
   transaction.reportScopes(scopeKeys);
 }
 
-/**
- * Stores one pull response that has a manifest.
- *
- * @returns {Promise<string[]>} The keys whose stored version still differs, in manifest order.
- */
+/** Returns the keys whose version in `versions` differs from the manifest's, in manifest order. */
+export function listStaleKeys(manifest, versions) {
+  return Object.keys(manifest).filter(key => versions.get(key) !== manifest[key]);
+}
+
+/** Stores one pull response that has a manifest. */
 export async function storePullPage(transaction, { manifest, manifestHash, pulledAt, scopes }) {
   const { execute } = transaction;
   const versions = await getScopeVersions(execute);
@@ -57,10 +58,8 @@ export async function storePullPage(transaction, { manifest, manifestHash, pulle
   await replaceScopes(transaction, changedScopes);
   changedScopes.forEach(scope => versions.set(scope.key, scope.version));
 
-  const staleKeys = Object.keys(manifest).filter(key => versions.get(key) !== manifest[key]);
   await updateSyncState(execute, {
     lastPulledAt: pulledAt,
-    manifestHash: staleKeys.length === 0 ? manifestHash : null,
+    manifestHash: listStaleKeys(manifest, versions).length === 0 ? manifestHash : null,
   });
-  return staleKeys;
 }
