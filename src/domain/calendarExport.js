@@ -20,6 +20,9 @@ const CALENDAR_PROPERTIES = [
   ['prodid', {}, 'text', '-//Gridcall//Gridcall//EN'],
   ['method', {}, 'text', 'PUBLISH'],
 ];
+const LINE_ENDING = '\r\n';
+// A line is folded after 75 bytes.
+const SHORT_ASCII_LINE_PATTERN = /^[ -~]{0,75}$/;
 // SEQUENCE is a 32-bit integer, so it counts seconds from here.
 const SEQUENCE_EPOCH_MS = Date.UTC(2020, 0, 1);
 
@@ -28,7 +31,7 @@ function cleanText(text) {
   return text.replace(/\r\n?/g, '\n').replace(/[^\t\n -~\u00a0-\uffff]/g, '');
 }
 
-// Components are built as jCal (RFC 7265), in which a property is [name, parameters, type, value].
+// Properties are built as jCal (RFC 7265): [name, parameters, type, value].
 
 /** None when `texts` are all empty. */
 function createTextProperties(name, texts, separator) {
@@ -114,6 +117,17 @@ function createBlockEntry(block, labels) {
   ];
 }
 
+/** Folding visits each character, and most lines need none. */
+function formatProperty(property) {
+  const line = ICAL.stringify.property(property, ICAL.design.icalendar, true);
+  return SHORT_ASCII_LINE_PATTERN.test(line) ? line : ICAL.helpers.foldline(line);
+}
+
+/** Each entry becomes text at once, so that a long export does not hold all of its jCal in memory. */
+function formatEntry(properties) {
+  return ['BEGIN:VEVENT', ...properties.map(formatProperty), 'END:VEVENT'].join(LINE_ENDING);
+}
+
 /**
  * The text of an .ics file. Each entry of `eventDetails` has `event` and `team`, and may have
  * `sessions`, `scheduleItems` and `meals`.
@@ -121,18 +135,20 @@ function createBlockEntry(block, labels) {
  * @param {CalendarLabels} labels
  */
 export function createCalendarFile({ eventDetails, travelLegs = [], blocks = [] }, labels) {
-  const entries = [
+  return [
+    'BEGIN:VCALENDAR',
+    ...CALENDAR_PROPERTIES.map(formatProperty),
     ...eventDetails.flatMap(({ event, team, sessions = [], scheduleItems = [], meals = [] }) => [
-      createEventEntry({ event, team }),
+      formatEntry(createEventEntry({ event, team })),
       ...[...sessions, ...scheduleItems, ...meals].map(item =>
-        createItemEntry(item, event, labels),
+        formatEntry(createItemEntry(item, event, labels)),
       ),
     ]),
-    ...travelLegs.map(leg => createLegEntry(leg, labels)),
-    ...blocks.map(block => createBlockEntry(block, labels)),
-  ];
-  const components = entries.map(properties => ['vevent', properties, []]);
-  return ICAL.stringify(['vcalendar', CALENDAR_PROPERTIES, components]);
+    ...travelLegs.map(leg => formatEntry(createLegEntry(leg, labels))),
+    ...blocks.map(block => formatEntry(createBlockEntry(block, labels))),
+    'END:VCALENDAR',
+    '',
+  ].join(LINE_ENDING);
 }
 
 /** The rows of a season's file: those that have not finished, or with `hasPast` all of them. */
