@@ -165,6 +165,31 @@ describe('two managers', () => {
     expect((await pullEventRows()).eventAssignments).toMatchObject([fields]);
   });
 
+  it('reports an unassignment that is older than a duplicate assignment as superseded', async () => {
+    const fields = { eventId, membershipId: second.membershipId };
+    const original = buildCreate('eventAssignment', fields);
+    await first.pushOne(editAt(-30, original));
+    await second.pushOne(editAt(-10, buildCreate('eventAssignment', fields)));
+
+    const result = await first.pushOne(
+      editAt(-20, buildDelete('eventAssignment', original.entityId)),
+    );
+
+    expect(result.status).toBe('superseded');
+    expect((await pullEventRows()).eventAssignments).toMatchObject([fields]);
+  });
+
+  it('applies an unassignment that is newer than a duplicate assignment', async () => {
+    const fields = { eventId, membershipId: second.membershipId };
+    const original = buildCreate('eventAssignment', fields);
+    await first.pushOne(editAt(-30, original));
+    await second.pushOne(editAt(-20, buildCreate('eventAssignment', fields)));
+
+    await first.pushOne(editAt(-10, buildDelete('eventAssignment', original.entityId)));
+
+    expect((await pullEventRows()).eventAssignments).toEqual([]);
+  });
+
   it('rejects the second invite of an address, whatever its case', async () => {
     const { teamId } = team;
     await first.create('membership', { teamId, inviteEmail: 'ana@example.com' });

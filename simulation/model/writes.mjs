@@ -67,8 +67,9 @@ function applyCreate(state, change, { userId }) {
   if (state.get(id) || !canEdit(state, userId, row) || !isValid(state, row)) {
     return { status: 'rejected' };
   }
-  if (entity === 'eventAssignment' && state.list(entity, fields).length > 0) {
-    return { status: 'applied' };
+  const [originalRow] = entity === 'eventAssignment' ? state.list(entity, fields) : [];
+  if (originalRow) {
+    return { status: 'applied', originalId: originalRow.id };
   }
   storeRow(state, row);
   return { status: 'applied', isWritten: true };
@@ -111,7 +112,11 @@ export function createWriteModel(state) {
     const lastWrite = lastWriteByRowId.get(change.entityId) ?? { editedAtMs };
     const isLatestWrite = lastWrite.editedAtMs <= editedAtMs || lastWrite.deviceId === deviceId;
     const apply = change.operation === 'create' ? applyCreate : applyEdit;
-    const { status, isWritten } = apply(state, change, { userId, isLatestWrite });
+    const { status, isWritten, originalId } = apply(state, change, { userId, isLatestWrite });
+    // A duplicate assignment counts as a write to the original row.
+    if (originalId && lastWriteByRowId.get(originalId).editedAtMs <= editedAtMs) {
+      lastWriteByRowId.set(originalId, { editedAtMs, deviceId });
+    }
     if (isWritten) {
       lastWriteByRowId.set(change.entityId, {
         editedAtMs: Math.max(editedAtMs, lastWrite.editedAtMs),

@@ -17,6 +17,12 @@ import { getColumnName } from './columns.js';
 const WINNING_WRITE_CONDITION = 'id = $1 AND (updated_at <= $2 OR updated_device_id = $3)';
 const UPDATE_TIME_ASSIGNMENT = 'updated_at = greatest(updated_at, $2), updated_device_id = $3';
 
+// A second assignment of a member is a write to the first one's row, so an older delete loses to it.
+const DUPLICATE_ASSIGNMENT_CLAUSE = `ON CONFLICT ON CONSTRAINT unique_assignment DO UPDATE SET
+  updated_at = greatest(stored.updated_at, excluded.updated_at),
+  updated_device_id = CASE WHEN stored.updated_at <= excluded.updated_at
+    THEN excluded.updated_device_id ELSE stored.updated_device_id END`;
+
 const listWriteParameters = ({ entityId, updatedAt, deviceId }) => [entityId, updatedAt, deviceId];
 
 const getLiveCondition = entity => ENTITIES[entity].liveCondition ?? 'true';
@@ -33,16 +39,17 @@ function serializeColumns(fields, fieldNames = Object.keys(fields)) {
 const serializeImmutableColumns = ({ entity, fields }) =>
   serializeColumns(fields, ENTITIES[entity].immutableFields ?? []);
 
-/** Never an upsert: a conflict with a row that the user cannot see must raise an error. */
+/** Never an upsert by id: a conflict with a row that the user cannot see must raise an error. */
 function insertRow(client, write) {
   const columnNames = ['id', 'updated_at', 'updated_device_id'].concat(
     Object.keys(write.fields).map(getColumnName),
   );
   return queryPrepared(
     client,
-    `INSERT INTO ${ENTITIES[write.entity].table} (${columnNames.join(', ')})
+    `INSERT INTO ${ENTITIES[write.entity].table} AS stored (${columnNames.join(', ')})
      SELECT ${columnNames.map((name, index) => `$${index + 1}`).join(', ')}
-     WHERE ${CLAIMED_CONDITION}`,
+     WHERE ${CLAIMED_CONDITION}
+     ${write.entity === 'eventAssignment' ? DUPLICATE_ASSIGNMENT_CLAUSE : ''}`,
     [...listWriteParameters(write), ...Object.values(write.fields)],
   );
 }

@@ -24,8 +24,6 @@ const rejectOverLimit = message => createRejection('LIMIT_EXCEEDED', message);
 
 /** By the name of a constraint, or the name that a trigger raises. */
 const OUTCOMES_BY_CONSTRAINT = {
-  // Two managers assigned the same member. The assignment that the change asks for exists.
-  unique_assignment: APPLIED,
   unique_member_email: createRejection(
     'ALREADY_INVITED',
     'inviteEmail already has an invited or active membership in this team',
