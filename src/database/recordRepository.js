@@ -17,10 +17,11 @@ async function selectRecords(execute, table, condition, parameter) {
 }
 
 async function selectServerRecords(execute, condition, parameter) {
-  return new Map([
-    ...(await selectRecords(execute, 'records', condition, parameter)),
-    ...(await selectRecords(execute, 'server_snapshots', condition, parameter)),
+  const [records, snapshots] = await Promise.all([
+    selectRecords(execute, 'records', condition, parameter),
+    selectRecords(execute, 'server_snapshots', condition, parameter),
   ]);
+  return new Map([...records, ...snapshots]);
 }
 
 function serializeRecords(records) {

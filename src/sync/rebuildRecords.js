@@ -26,7 +26,10 @@ export async function rebuildRecords(transaction, changes, appliedChanges = []) 
     return [];
   }
   const { execute, userId } = transaction;
-  const serverRecords = await getServerRecords(execute, changes);
+  const [serverRecords, waitingChanges] = await Promise.all([
+    getServerRecords(execute, changes),
+    listWaitingChangesForRecords(execute, changes),
+  ]);
   const records = new Map(
     changes.map(change => {
       const key = getRecordKey(change);
@@ -42,7 +45,7 @@ export async function rebuildRecords(transaction, changes, appliedChanges = []) 
       record.scopeKey = getRowScopeKey(record.entity, record.serverRow);
     }
   }
-  for (const change of await listWaitingChangesForRecords(execute, changes)) {
+  for (const change of waitingChanges) {
     const record = records.get(getRecordKey(change));
     record.row = applyChange(record.row, change, userId);
     record.isQueued = true;
