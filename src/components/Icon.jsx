@@ -10,5 +10,7 @@ export const Icon = memo(function LucideIcon({
   strokeWidth = 2,
 }) {
   const colors = useColors();
-  return <Source color={tintColor ?? colors[color]} size={size} strokeWidth={strokeWidth} />;
+  return (
+    <Source aria-hidden color={tintColor ?? colors[color]} size={size} strokeWidth={strokeWidth} />
+  );
 });
