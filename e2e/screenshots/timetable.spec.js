@@ -17,6 +17,10 @@ const REVISED_TIMETABLE = [
   'Monday 10 May',
   '09:00-12:00 Rookie test',
 ].join('\n');
+const EXPORTED_CHAT = [
+  '06/05/2027, 19:42 - Tom: Sat 09:00-10:00 Free practice 3',
+  '06/05/2027, 19:50 - Jo: <Media omitted>',
+].join('\n');
 
 function pressLastButton(page, name) {
   return page.getByRole('button', { name }).last().click();
@@ -53,6 +57,10 @@ test('a first paste', async ({ createAccount, openPhone }) => {
 
   await replaceText(page, '09:00 Free practice\n11:00 Qualifying\n14:00 Race');
   await phone.capture('paste-no-day');
+  await replaceText(page, EXPORTED_CHAT);
+  await phone.capture('paste-chat');
+  await replaceText(page, '07/05/2027, 09:00 - GT3: Practice 1');
+  await phone.capture('paste-possible-chat', { isDense: true });
   await replaceText(page, 'See you at the track!');
   await phone.capture('paste-no-sessions');
 });
