@@ -16,14 +16,18 @@ import { guessSessionKind } from './sessionKind.js';
  */
 
 const DATE = String.raw`\d{1,4}[./-]\d\d?(?:[./-]\d{2,4})?\.?`;
+const DATE_WITH_YEAR = String.raw`\d{1,4}[./-]\d\d?[./-]\d{2,4}\.?`;
 const DAY_PERIOD = String.raw`[ap]\.? ?m\.?|vorm\.|nachm\.|morgens|(?:nach)?mittags|abends|nachts`;
 const TIME = String.raw`\d\d?[:.]\d\d(?:[:.]\d\d)?(?: ?(?:${DAY_PERIOD}))?`;
-const DATE_TIME = `${DATE},? (?:(?:à|um|klo|kl\\.) )?${TIME}`;
-// A time after the dash is the end of a range.
-const DASHED_TIMESTAMP = String.raw`${DATE_TIME} [-–] (?!\d\d?(?:[:.h]\d\d| ?[ap]m\b))`;
-const BRACKETED_TIMESTAMP = String.raw`\[(?:${DATE_TIME}|${TIME}, ${DATE})\] `;
-const PREFIX_PATTERN = new RegExp(
-  `^ *(?:${DASHED_TIMESTAMP}|(${BRACKETED_TIMESTAMP}))(?:([^:\\t]+):(?: |$))?`,
+const TIME_AFTER_DATE = `,? (?:(?:à|um|klo|kl\\.) )?${TIME}`;
+const SENDER = String.raw`(?:([^:\t]+):(?: |$))?`;
+// An export always has the year. A time after the dash is the end of a range.
+const DASHED_PREFIX_PATTERN = new RegExp(
+  String.raw`^ *${DATE_WITH_YEAR}${TIME_AFTER_DATE} [-–] (?!\d\d?(?:[:.h]\d\d| ?[ap]m\b))${SENDER}`,
+  'i',
+);
+const BRACKETED_PREFIX_PATTERN = new RegExp(
+  String.raw`^ *\[(?:${DATE}${TIME_AFTER_DATE}|${TIME}, ${DATE})\] ${SENDER}`,
   'i',
 );
 // "<Media omitted>", "<This message was edited>".
@@ -31,20 +35,30 @@ const ANNOTATION_PATTERN = /<[^<>]+> *$/;
 const ENCRYPTION_NOTICE_PATTERN =
   /end-to-end encrypt|crittograf|ende-zu-ende|de bout en bout|de extremo a extremo/;
 const LAST_WORD_PATTERN = /(?:^| )([a-z-]+ ?\d*)$/;
+const SESSION_NAME_PATTERN = /^(?:free )?[a-z-]+ ?\d*$/;
 const MAX_SAMPLE_LENGTH = 200;
 
-/** @returns {Message[]} */
+/**
+ * A chat has one form of timestamp, so among bracketed messages a dashed line is part of a message.
+ *
+ * @returns {Message[]}
+ */
 function groupMessages(lines) {
+  const bracketedMatches = lines.map(line => line.text.match(BRACKETED_PREFIX_PATTERN));
+  const hasBracketedSender = bracketedMatches.some(match => match?.[1]);
   const messages = [{ lines: [] }];
-  for (const line of lines) {
-    const match = line.text.match(PREFIX_PATTERN);
+  lines.forEach((line, index) => {
+    const isBracketed = bracketedMatches[index] !== null;
+    const match =
+      isBracketed || hasBracketedSender
+        ? bracketedMatches[index]
+        : line.text.match(DASHED_PREFIX_PATTERN);
     if (match) {
-      const [prefix, bracketedTimestamp, sender] = match;
-      const body = line.text.slice(prefix.length);
-      messages.push({ lines: [], body, sender, isBracketed: Boolean(bracketedTimestamp) });
+      const [prefix, sender] = match;
+      messages.push({ lines: [], body: line.text.slice(prefix.length), sender, isBracketed });
     }
     messages[messages.length - 1].lines.push(line);
-  }
+  });
   return messages;
 }
 
@@ -54,10 +68,20 @@ function isTimetableRow({ sender, body }) {
   return guessSessionKind(name.match(LAST_WORD_PATTERN)?.[1] ?? '') !== 'other';
 }
 
+function isSessionName(text) {
+  const name = foldText(text).trim();
+  return SESSION_NAME_PATTERN.test(name) && guessSessionKind(name) !== 'other';
+}
+
+/** Whether `message` is only a session's name, as in "GT3: Practice", whose sender is a series. */
+function isSeriesRow({ lines, body }) {
+  return isSessionName(body) && lines.slice(1).every(line => line.text.trim() === '');
+}
+
 /** Whether `message` has a form or a wording that only a chat produces. */
 function hasChatSignature(message) {
   return message.sender
-    ? message.isBracketed && !isTimetableRow(message)
+    ? message.isBracketed && !isTimetableRow(message) && !isSessionName(message.body)
     : ENCRYPTION_NOTICE_PATTERN.test(foldText(message.body));
 }
 
@@ -84,6 +108,9 @@ function classifyText(messages, context) {
       isTimetableContent(readSample(body, context)),
     );
     return hasNestedContent ? 'possibleTimetable' : 'timetable';
+  }
+  if (sentMessages.some(isSeriesRow)) {
+    return 'possibleTimetable';
   }
   const contents = sentMessages
     .flatMap(({ body, lines }) => [body, ...lines.slice(1).map(line => line.text)])

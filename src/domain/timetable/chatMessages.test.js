@@ -41,6 +41,13 @@ describe('an exported chat', () => {
     ]);
   });
 
+  it.each([
+    ['[06/05, 19:42] Tom: Plan', '07/05/2027 09:00 - Practice 1'],
+    [`${ENCRYPTION_NOTICE}\n06/05/2027, 19:42 - Tom: Plan`, '07/05 09:00 - Practice 1'],
+  ])('reads a dated row inside the message "%s"', (message, row) => {
+    expect(summarizeTimetable([message, row])).toContain('Fri 09:00 Practice 1');
+  });
+
   it('reads a start and an end on separate lines of a message', () => {
     const lines = ['Saturday', '07/05/2027, 19:42 - Tom: 09:00', '10:00', 'FP1'];
     expect(summarizeTimetable(lines)).toEqual(['Sat 09:00-10:00 FP1']);
@@ -95,6 +102,25 @@ describe('a timetable whose rows look like messages', () => {
   it('marks no row', () => {
     expect(listAssumptions(lines)).toEqual([undefined, undefined, undefined]);
   });
+
+  it('marks no row whose date has no year', () => {
+    const rows = ['07/05 09:00 - Sign on', '07/05 10:00 - Practice GT3'];
+    expect(listAssumptions(rows)).toEqual([undefined, undefined]);
+  });
+
+  it.each(['07/05/2027 09:00 - ', '[07/05 09:00] '])(
+    'keeps a row that starts with "%s" and has its series before the session',
+    prefix => {
+      expect(
+        summarizeTimetable([
+          `${prefix}GT3: Practice`,
+          `${prefix}GT4: Practice`,
+          'Sunday',
+          '10:00 Race',
+        ]),
+      ).toEqual(['Fri 09:00 GT3: Practice', 'Fri 09:00 GT4: Practice', 'Sun 10:00 Race']);
+    },
+  );
 
   it('does not read the end of a dotted range as a sender', () => {
     expect(summarizeTimetable(['07.05.2027, 09.00 - 10.00 GT3: Test'])).toEqual([
