@@ -190,6 +190,14 @@ describe('two managers', () => {
     expect((await pullEventRows()).eventAssignments).toEqual([]);
   });
 
+  it('rejects a duplicate assignment from a crew member', async () => {
+    const crew = await server.addMember(team);
+    const fields = { eventId, membershipId: crew.membershipId };
+    await first.create('eventAssignment', fields);
+
+    expect((await crew.pushOne(buildCreate('eventAssignment', fields))).code).toBe('FORBIDDEN');
+  });
+
   it('rejects the second invite of an address, whatever its case', async () => {
     const { teamId } = team;
     await first.create('membership', { teamId, inviteEmail: 'ana@example.com' });

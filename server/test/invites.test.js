@@ -66,6 +66,28 @@ describe('a new invite', () => {
     expect(result).toMatchObject({ status: 'rejected', code: 'RATE_LIMITED' });
   });
 
+  it('is not stored past the daily limit', async () => {
+    const { teamId, manager } = await createInvite();
+    await server.pool.query(`UPDATE rate_limits SET points = 1000 WHERE key LIKE 'invite:%'`);
+    const change = buildCreate('membership', { teamId, inviteEmail: 'unstored@example.com' });
+
+    await manager.pushOne(change);
+
+    const { memberships } = await manager.pullRows(`team:${teamId}`);
+    expect(memberships.map(({ id }) => id)).not.toContain(change.entityId);
+  });
+
+  it('does not count against the daily limit when it is refused', async () => {
+    const { teamId, manager } = await createInvite();
+    await server.pool.query(`UPDATE rate_limits SET points = 998 WHERE key LIKE 'invite:%'`);
+    const buildInvite = inviteEmail => buildCreate('membership', { teamId, inviteEmail });
+    await manager.push([buildInvite('twice@example.com'), buildInvite('twice@example.com')]);
+
+    const result = await manager.pushOne(buildInvite('last@example.com'));
+
+    expect(result.status).toBe('applied');
+  });
+
   it('counts once against the daily limit when its change is replayed', async () => {
     const { teamId, manager } = await createInvite();
     await server.pool.query(`UPDATE rate_limits SET points = 998 WHERE key LIKE 'invite:%'`);
