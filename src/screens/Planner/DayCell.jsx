@@ -38,14 +38,15 @@ export const DayCell = memo(function Cell({
       onPress={() => onOpen('BlockEditor', { date })}
       style={styles.cell}
     >
-      <Text
-        variant={isInMonth || isToday ? 'rowTitle' : 'body'}
-        color={isToday ? 'textInverse' : dateColor}
-        maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        style={[styles.date, isToday && styles.today]}
-      >
-        {formatDate(date, 'day')}
-      </Text>
+      <View style={[styles.date, isToday && styles.today]}>
+        <Text
+          variant={isInMonth || isToday ? 'rowTitle' : 'body'}
+          color={isToday ? 'textInverse' : dateColor}
+          maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+        >
+          {formatDate(date, 'day')}
+        </Text>
+      </View>
       {(hasConflict || Boolean(travelMode)) && (
         <View style={styles.marks}>
           {hasConflict && (
@@ -61,8 +62,8 @@ export const DayCell = memo(function Cell({
 });
 
 const useStyles = createStyleHook(colors => ({
-  cell: { flex: 1, alignItems: 'center', paddingTop: 3 },
-  date: { minWidth: 29, paddingHorizontal: 3, paddingVertical: 4.5, textAlign: 'center' },
-  today: { borderRadius: radii.full, overflow: 'hidden', backgroundColor: colors.accent },
+  cell: { flex: 1, alignItems: 'center', paddingTop: spacing.xs },
+  date: { minWidth: 29, height: 29, alignItems: 'center', justifyContent: 'center' },
+  today: { borderRadius: radii.full, backgroundColor: colors.accent },
   marks: { position: 'absolute', top: spacing.xs, right: 0, gap: spacing.xxs },
 }));
