@@ -104,10 +104,13 @@ function classifyText(messages, context) {
   }
   const sentMessages = messages.filter(message => message.sender);
   if (messages.some(isTimetableRow)) {
-    const hasNestedContent = sentMessages.some(({ body }) =>
+    const nestingMessages = sentMessages.filter(({ body }) =>
       isTimetableContent(readSample(body, context)),
     );
-    return hasNestedContent ? 'possibleTimetable' : 'timetable';
+    if (nestingMessages.some(message => message.isBracketed)) {
+      return 'chat';
+    }
+    return nestingMessages.length > 0 ? 'possibleTimetable' : 'timetable';
   }
   if (sentMessages.some(isSeriesRow)) {
     return 'possibleTimetable';

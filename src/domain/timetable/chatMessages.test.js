@@ -35,6 +35,12 @@ describe('an exported chat', () => {
     ]);
   });
 
+  it('reads a copied message from a sender whose name ends like a session', () => {
+    expect(summarizeTimetable(['[06/05, 19:42] Tom Race: Sat 09:00 FP1'])).toEqual([
+      'Sat 09:00 FP1',
+    ]);
+  });
+
   it('reads the further lines of a message', () => {
     expect(summarizeTimetable(['07/05/2027, 19:42 - Tom: Saturday', '09:00 FP1'])).toEqual([
       'Sat 09:00 FP1',
