@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createNodeSqlite } from '../../../dev/fakes/nodeSqlite';
 import { renderPersonalEvent } from '../../../dev/testing/personalEvent';
 import { pressButton } from '../../../dev/testing/pressButton';
 
-async function renderShiftSheet(rows = [['session']]) {
-  const app = await renderPersonalEvent(rows);
+async function renderShiftSheet(rows = [['session']], serviceOptions = {}) {
+  const app = await renderPersonalEvent(rows, serviceOptions);
   await app.openWeekend();
   fireEvent.press((await screen.findAllByText(/^On track/))[0]);
   await pressButton('Running late?');
@@ -27,6 +28,26 @@ it('undoes a move that was made offline', async () => {
   await screen.findByText('Times are back as they were');
   await waitFor(() => expect(screen.queryAllByText('10:15')).toHaveLength(0));
   expect(screen.getByText('11:00')).toBeOnTheScreen();
+});
+
+it('shows an error when the undo cannot read the database', async () => {
+  const sqlite = createNodeSqlite();
+  const openSpy = jest.spyOn(sqlite, 'open');
+  const { setConnected } = await renderShiftSheet([['session']], { sqlite });
+  await setConnected(false);
+  await pressButton('Move 1 item');
+  await screen.findByText('1 item moved 15 min later');
+  const connection = await openSpy.mock.results[0].value;
+  const { execute } = connection;
+  // Only the lookup of rows by key selects these columns.
+  connection.execute = (sql, params) =>
+    sql.startsWith('SELECT entity, entity_id')
+      ? Promise.reject(new Error('disk I/O error'))
+      : execute(sql, params);
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText(/^That didn’t work/)).toBeOnTheScreen();
 });
 
 /** Moves Free Practice and a qualifying, then has another device delete the sessions `titles`. */

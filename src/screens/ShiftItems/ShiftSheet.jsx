@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { showErrorToast } from '../../components/showErrorToast';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/Toast';
 import { useImmediateSave } from '../../components/useImmediateSave';
@@ -60,7 +61,10 @@ export function ShiftSheet({ event, sameDayItems, laterItems }) {
         count: changes.length,
         duration: formatDuration(Math.abs(minuteCount)),
       }),
-      action: { label: t('common.undo'), onPress: () => undoMove(undoChanges) },
+      action: {
+        label: t('common.undo'),
+        onPress: () => undoMove(undoChanges).catch(showErrorToast),
+      },
     });
   });
 
