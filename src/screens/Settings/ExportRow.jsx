@@ -5,17 +5,13 @@ import { showErrorToast } from '../../components/showErrorToast';
 import { useAccountExport } from '../../hooks/useAccountExport';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
-import { useSyncNow } from '../../hooks/useSyncNow';
 
 export function ExportRow() {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const syncNow = useSyncNow();
   const exportAccount = useAccountExport();
 
   const shareExport = async () => {
-    // The server makes the export, so queued changes have to reach it first.
-    await syncNow();
     const accountExport = await exportAccount();
     await sharing.shareFile({
       fileName: `gridcall-export-${accountExport.exportedAt.slice(0, 10)}.json`,
