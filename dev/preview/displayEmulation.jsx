@@ -1,5 +1,6 @@
 // react-native-web reports the browser window as the screen and ignores the system text size.
-// This module reports the phone frame instead and scales text as a phone does.
+// This module reports the phone frame instead, and scales text, draws switches and begins
+// presses as a phone does.
 import { createContext, useContext, useSyncExternalStore } from 'react';
 import { Dimensions, Pressable, StyleSheet, Switch, Text, TextInput } from 'react-native';
 

@@ -1,17 +1,9 @@
 // The heights of the mounted bottom bars (tab bar and footers), which a toast must not cover.
 import { useEffect, useId, useSyncExternalStore } from 'react';
+import { createEmitter } from '../domain/observable.js';
 
 const heightByBarId = new Map();
-const listeners = new Set();
-
-function notifyListeners() {
-  listeners.forEach(listener => listener());
-}
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const heightChanges = createEmitter();
 
 function getMaxHeight() {
   return Math.max(0, ...heightByBarId.values());
@@ -24,18 +16,18 @@ export function useBottomBarLayout() {
   useEffect(
     () => () => {
       heightByBarId.delete(barId);
-      notifyListeners();
+      heightChanges.emit();
     },
     [barId],
   );
 
   return ({ nativeEvent }) => {
     heightByBarId.set(barId, nativeEvent.layout.height);
-    notifyListeners();
+    heightChanges.emit();
   };
 }
 
 /** The height of the tallest mounted bottom bar, or 0. */
 export function useBottomBarHeight() {
-  return useSyncExternalStore(subscribe, getMaxHeight);
+  return useSyncExternalStore(heightChanges.subscribe, getMaxHeight);
 }

@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { addDays } from './calendarDate.js';
+import { getVenuePin, roundDegrees } from './coordinates.js';
 import { hasDateEnded } from './time.js';
 
 /**
@@ -67,20 +68,15 @@ function createTimeProperties(startsAt, endsAt) {
   return endsAt > startsAt ? [start, createInstantProperty('dtend', endsAt)] : [start];
 }
 
-/** Six decimals are never written with an exponent, which the format forbids. */
-function roundDegrees(degrees) {
-  return Number(degrees.toFixed(6));
-}
-
 function createEventEntry({ event, team }) {
-  const hasPin = typeof event.venueLat === 'number';
+  const pin = getVenuePin(event);
   return [
     ...createIdentityProperties(event),
     ...createDateProperties(event),
     ...createTextProperties('summary', [event.name]),
     ...createTextProperties('location', [event.venueName, event.venueAddress], ', '),
     ...createTextProperties('description', [team?.name]),
-    ...(hasPin ? [['geo', {}, 'float', [event.venueLat, event.venueLng].map(roundDegrees)]] : []),
+    ...(pin ? [['geo', {}, 'float', [pin.latitude, pin.longitude].map(roundDegrees)]] : []),
     ['status', {}, 'text', STATUS_BY_EVENT_STATUS[event.status]],
   ];
 }

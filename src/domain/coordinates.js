@@ -94,7 +94,8 @@ function parseNotation(text) {
   );
 }
 
-const roundDegrees = degrees => Number(degrees.toFixed(DECIMAL_PLACE_COUNT));
+/** The result is never written with an exponent, which iCalendar forbids. */
+export const roundDegrees = degrees => Number(degrees.toFixed(DECIMAL_PLACE_COUNT));
 
 /**
  * Reads decimal degrees, degrees with minutes and seconds, or a map link that holds coordinates.

@@ -1,4 +1,5 @@
 import { listJourneyLegs } from './teamBookings.js';
+import { compareText } from './text.js';
 import { getLocalDate } from './time.js';
 
 /** The legs that an event's editor manages: the team's bookings, or a personal event's own. */
@@ -25,7 +26,7 @@ export function groupLegsByJourney(legs) {
     });
   }
   return journeys
-    .sort((first, second) => Date.parse(first.date) - Date.parse(second.date))
+    .sort((first, second) => compareText(first.date, second.date))
     .map((journey, index, sorted) => ({
       ...journey,
       isFirstOfDate: journey.date !== sorted[index - 1]?.date,

@@ -1,7 +1,7 @@
 // Turns pasted text into sessions. Every non-blank line ends up in a session, in `headingLines`
 // or in `unparsedLines`, and a reading that rests on a guess names it in `assumption`.
 
-import { addDays, listDates } from './calendarDate.js';
+import { addDays, getUtcNoon, listDates } from './calendarDate.js';
 import { countCharacters } from './text.js';
 import { getOffsetMinutes } from './time.js';
 import { removeMessagePrefixes } from './timetable/chatMessages.js';
@@ -44,7 +44,7 @@ import { mergeStackedLines } from './timetable/stackedLines.js';
 export const MAX_TIMETABLE_LENGTH = 100000;
 
 function listOffsets(dates, timeZone) {
-  return [...new Set(dates.map(date => getOffsetMinutes(`${date}T12:00:00Z`, timeZone)))];
+  return [...new Set(dates.map(date => getOffsetMinutes(getUtcNoon(date), timeZone)))];
 }
 
 function createEventContext({ startDate, endDate, venueTz }, defaultDate) {
