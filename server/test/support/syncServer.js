@@ -9,12 +9,15 @@ import { useTestServer } from './server.js';
 function createSyncUser(server, account) {
   const deviceId = randomUUID();
 
-  /** Resolves with the results. `envelope` overrides `deviceId` or `sentAt`. */
-  async function push(changes, envelope) {
+  /** Resolves with the response, whatever its status. `envelope` overrides `deviceId` or `sentAt`. */
+  function sendPush(changes, envelope) {
     const request = { deviceId, sentAt: new Date().toISOString(), ...envelope };
     request.changes = changes.map(change => ({ updatedAt: request.sentAt, ...change }));
-    return (await server.post('/sync/push', request, account).expect(200)).body.results;
+    return server.post('/sync/push', request, account);
   }
+
+  const push = async (changes, envelope) =>
+    (await sendPush(changes, envelope).expect(200)).body.results;
 
   const pushOne = async (change, envelope) => (await push([change], envelope))[0];
 
@@ -37,6 +40,8 @@ function createSyncUser(server, account) {
 
   return {
     ...account,
+    sendPush,
+    /** Resolves with the results. */
     push,
     pushOne,
     pull,
