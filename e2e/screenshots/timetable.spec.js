@@ -2,6 +2,7 @@ import { openOverviewFromSeason } from '../support/eventPlanning';
 import { DEMO_NOW, expect, test } from '../support/fixtures';
 import { getSeasonRow } from '../support/locators';
 import { previewTimetable, WEEKEND_TIMETABLE } from '../support/timetable';
+import { openWeekend } from '../support/weekend';
 
 const EVENT_NAME = '6 Hours of Spa';
 const REVISED_TIMETABLE = [
@@ -89,6 +90,27 @@ test('running late', async ({ demo, openPhone }) => {
   await pressLastButton(page, /^Move \d items/);
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await phone.capture('shift-undo');
+});
+
+test('nothing to undo', async ({ createAccount, openPhone }) => {
+  const account = await createAccount();
+  const event = await account.create('event');
+  const session = await account.create('session', { eventId: event.id });
+  const phone = await openWeekend(openPhone, account);
+  const { page } = phone;
+  await pressLastButton(page, /^10:00/);
+  await pressLastButton(page, 'Running late?');
+  await pressLastButton(page, 'Move 1 item');
+  // A delete that precedes the push would reject the move, and that toast would replace Undo's.
+  await expect
+    .poll(async () => (await account.pullScope(`event:${event.id}`)).sessions[0].startsAt)
+    .toBe('2027-05-08T08:15:00.000Z');
+  await account.delete('session', session.id);
+  await phone.resume();
+  await expect(page.getByText('Nothing planned yet')).toBeVisible();
+  await pressLastButton(page, 'Undo');
+  await expect(page.getByText(/^Nothing to undo/)).toBeVisible();
+  await phone.capture('shift-nothing-to-undo');
 });
 
 test('duplicate', async ({ demo, openPhone }) => {
